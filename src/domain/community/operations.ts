@@ -1,0 +1,5 @@
+import type { OperationGroup } from '../operationDefinition';
+
+export type CommunityErrorCode = never;
+
+export const communityOperations = {} satisfies OperationGroup;

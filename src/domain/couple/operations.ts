@@ -1,0 +1,5 @@
+import type { OperationGroup } from '../operationDefinition';
+
+export type CoupleErrorCode = never;
+
+export const coupleOperations = {} satisfies OperationGroup;

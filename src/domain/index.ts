@@ -1,0 +1,3 @@
+export { toLunarDate } from './lunar';
+export { matchesName } from './names';
+export { toE164 } from './phones';

@@ -1,0 +1,5 @@
+import type { OperationGroup } from '../operationDefinition';
+
+export type InvitationErrorCode = never;
+
+export const invitationOperations = {} satisfies OperationGroup;

@@ -1,0 +1,5 @@
+import type { OperationGroup } from '../operationDefinition';
+
+export type MarketplaceErrorCode = never;
+
+export const marketplaceOperations = {} satisfies OperationGroup;

@@ -1,0 +1,5 @@
+import type { OperationGroup } from '../operationDefinition';
+
+export type PlanningErrorCode = never;
+
+export const planningOperations = {} satisfies OperationGroup;

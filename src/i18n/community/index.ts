@@ -1,0 +1,3 @@
+export const communityMessages = {};
+
+export const communityErrors = {};

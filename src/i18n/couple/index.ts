@@ -1,0 +1,3 @@
+export const coupleMessages = {};
+
+export const coupleErrors = {};

@@ -1,0 +1,3 @@
+export const datingMessages = {};
+
+export const datingErrors = {};

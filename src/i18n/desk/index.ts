@@ -1,0 +1,3 @@
+export const deskMessages = {};
+
+export const deskErrors = {};

@@ -1,0 +1,3 @@
+export const invitationMessages = {};
+
+export const invitationErrors = {};

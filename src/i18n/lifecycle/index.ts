@@ -1,0 +1,3 @@
+export const lifecycleMessages = {};
+
+export const lifecycleErrors = {};

@@ -1,0 +1,3 @@
+export const marketplaceMessages = {};
+
+export const marketplaceErrors = {};

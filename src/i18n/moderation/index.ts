@@ -1,0 +1,3 @@
+export const moderationMessages = {};
+
+export const moderationErrors = {};

@@ -1,0 +1,3 @@
+export const planningMessages = {};
+
+export const planningErrors = {};
