@@ -1,0 +1,13 @@
+import type { notificationsOperations } from '../../../src/domain/notifications/operations';
+import { deleteDocuments } from '../core/documents';
+import type { ServerArea } from '../core/serverArea';
+import { deletePushToken, registerPushToken } from './push';
+
+export const notificationsArea: ServerArea<typeof notificationsOperations> = {
+  handlers: { 'push.registerToken': registerPushToken, 'push.deleteToken': deletePushToken },
+
+  async deleteUserData({ db }, userId) {
+    await deleteDocuments(db.collection('pushTokens').where('userId', '==', userId));
+    await deleteDocuments(db.collectionGroup('notifications').where('actorId', '==', userId));
+  },
+};

@@ -1,0 +1,84 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
+import type { User } from '../../../src/domain/account/user';
+import { MINUTE_MS } from '../../../src/domain/dates';
+import { getTargetKey } from '../../../src/domain/markers';
+import {
+  notificationSchema,
+  type NotificationKind,
+} from '../../../src/domain/notifications/notification';
+import { getUsers } from '../account/users';
+import type { ServerContext } from '../core/context';
+import { parseDocument } from '../core/documents';
+import { hashText } from '../core/hashing';
+import { pushNotification } from './push';
+
+export type NotificationEvent = {
+  recipientIds: string[];
+  kind: NotificationKind;
+  /** The in-app path that a tap opens. Events with the same kind and link share one row. */
+  link: string;
+  /** The user who caused the event. They are not notified, nor is anyone who muted them. */
+  actorId?: string;
+  actorName?: string;
+  subject?: string;
+};
+
+/** Further events of an unread notification push again only after a pause of this length. */
+const BURST_GAP_MS = 5 * MINUTE_MS;
+
+/** Call it after the commit, and not on a replay. It never throws: the action has already succeeded. */
+export async function sendNotification(
+  context: ServerContext,
+  event: NotificationEvent,
+): Promise<void> {
+  try {
+    const users = await getUsers(
+      context,
+      event.recipientIds.filter(id => id !== event.actorId),
+    );
+    const recipients = [...users.values()].filter(
+      user =>
+        user.status !== 'deleting' && !user.settings.disabledNotificationKinds.includes(event.kind),
+    );
+    await Promise.all(recipients.map(recipient => notifyRecipient(context, recipient, event)));
+  } catch (error) {
+    logError(`Sending a notification of kind ${event.kind} failed`, error);
+  }
+}
+
+async function notifyRecipient(
+  context: ServerContext,
+  recipient: User,
+  event: NotificationEvent,
+): Promise<void> {
+  const { kind, link, actorId = null, actorName = '', subject = '' } = event;
+  if (actorId && (await hasMutedUser(context, recipient.id, actorId))) {
+    return;
+  }
+  const reference = context.db.doc(
+    `users/${recipient.id}/notifications/${hashText(`${kind}${link}`)}`,
+  );
+  const previous = parseDocument(await reference.get(), notificationSchema);
+
+  // An increment instead of a transaction, which would abort under a burst of RSVPs.
+  const eventCount = previous?.isRead ? 1 : FieldValue.increment(1);
+  await reference.set(
+    { kind, link, actorId, actorName, subject, eventCount, isRead: false, updatedAt: context.now },
+    { merge: true },
+  );
+
+  if (!previous || previous.isRead || context.now - previous.updatedAt > BURST_GAP_MS) {
+    await pushNotification(context, recipient, { kind, link, actorName, subject });
+  }
+}
+
+async function hasMutedUser(
+  { db }: ServerContext,
+  userId: string,
+  targetId: string,
+): Promise<boolean> {
+  return (
+    await db.doc(`users/${userId}/muted/${getTargetKey({ targetType: 'user', targetId })}`).get()
+  ).exists;
+}
