@@ -1,0 +1,33 @@
+import { clamp } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, type ColorName } from '../constants/theme';
+
+type ProgressBarProps = { label: string; fraction: number; color?: ColorName };
+
+export function ProgressBar({ label, fraction, color = 'brand' }: ProgressBarProps): ReactElement {
+  const percent = Math.round(clamp(fraction || 0, 0, 1) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    height: 8,
+    borderRadius: radii.round,
+    backgroundColor: colors.neutral,
+    overflow: 'hidden',
+  },
+  fill: { height: '100%', borderRadius: radii.round },
+});

@@ -1,0 +1,36 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Linking } from 'react-native';
+import type { Identity } from '../api/Api';
+import { LoadingState } from '../components/LoadableView';
+import { useServices } from '../context/ServicesContext';
+import { SessionProvider } from '../sync/SessionProvider';
+import { AccountGate } from './AccountGate';
+import { AppNavigator } from './AppNavigator';
+import { SignInNavigator } from './SignInNavigator';
+
+export function RootNavigator(): ReactElement {
+  const { api } = useServices();
+  const [identity, setIdentity] = useState<Identity | null>();
+  // A link that arrives during sign-in opens after it.
+  const [latestUrl, setLatestUrl] = useState<string>();
+
+  useEffect(() => api.watchIdentity(setIdentity), [api]);
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', ({ url }) => setLatestUrl(url));
+    return () => subscription.remove();
+  }, []);
+
+  if (identity === undefined) {
+    return <LoadingState />;
+  }
+  if (identity === null) {
+    return <SignInNavigator />;
+  }
+  return (
+    <SessionProvider key={identity.userId} identity={identity}>
+      <AccountGate>
+        <AppNavigator initialUrl={latestUrl} />
+      </AccountGate>
+    </SessionProvider>
+  );
+}

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type CommunityParams = {};
+
+export const communityRoutes: RouteTable<CommunityParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type CoupleParams = {};
+
+export const coupleRoutes: RouteTable<CoupleParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type LifecycleParams = {};
+
+export const lifecycleRoutes: RouteTable<LifecycleParams> = {};

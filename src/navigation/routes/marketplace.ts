@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type MarketplaceParams = {};
+
+export const marketplaceRoutes: RouteTable<MarketplaceParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type MediaParams = {};
+
+export const mediaRoutes: RouteTable<MediaParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type ModerationParams = {};
+
+export const moderationRoutes: RouteTable<ModerationParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeTable';
+
+export type PlanningParams = {};
+
+export const planningRoutes: RouteTable<PlanningParams> = {};
