@@ -1,3 +1,4 @@
 export { toLunarDate } from './lunar';
-export { matchesName } from './names';
+export { parseVnd } from './money';
+export { compareNames, matchesName } from './names';
 export { toE164 } from './phones';

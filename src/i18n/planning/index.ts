@@ -1,3 +1,5 @@
-export const planningMessages = {};
+import { fields } from './fields';
+
+export const planningMessages = { fields };
 
 export const planningErrors = {};
