@@ -23,9 +23,9 @@ export function toTags(names: string[]): Tag[] {
   return names.map(id => ({ type: 'operation', id }));
 }
 
-/** A result is tagged with its operation's name and with that name's prefix. */
+/** A result is tagged with its operation's name, with that name's prefix, and with `*`. */
 function getResultTags(_result: unknown, _error: unknown, { operation }: OperationRequest): Tag[] {
-  return toTags([operation, ...operation.split('.', 1)]);
+  return toTags([operation, ...operation.split('.', 1), '*']);
 }
 
 /** Caches the results of read operations. Screens use it through the typed hooks in this directory. */

@@ -1,5 +1,6 @@
 import type { OperationGroup } from '../operationDefinition';
+import { peopleOperations } from './peopleOperations';
 
 export type CommunityErrorCode = never;
 
-export const communityOperations = {} satisfies OperationGroup;
+export const communityOperations = { ...peopleOperations } satisfies OperationGroup;
