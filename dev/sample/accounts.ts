@@ -42,7 +42,7 @@ export async function createAccount({
   if (isModerator) {
     await auth.setCustomUserClaims(id, { moderator: true });
   }
-  const caller: Caller = { userId: id, email, phone: null, signedInAt: Date.now(), isModerator };
+  const caller: Caller = { userId: id, email, phone: null, signedInAt: Date.now() };
   const call = ((operation, input, overrides) =>
     executeOperation(createServerContext(overrides), caller, {
       operation,

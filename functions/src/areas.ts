@@ -7,7 +7,6 @@ import { deskArea } from './desk';
 import { invitationArea } from './invitation';
 import { marketplaceArea } from './marketplace';
 import { mediaArea } from './media';
-import { moderationArea } from './moderation';
 import { notificationsArea } from './notifications';
 import { planningArea } from './planning';
 import { projectArea } from './project';
@@ -23,7 +22,6 @@ export const areaHooks: AreaHooks[] = [
   invitationArea,
   marketplaceArea,
   mediaArea,
-  moderationArea,
   notificationsArea,
   planningArea,
   projectArea,
@@ -39,7 +37,6 @@ export const areaHandlers = {
   ...invitationArea.handlers,
   ...marketplaceArea.handlers,
   ...mediaArea.handlers,
-  ...moderationArea.handlers,
   ...notificationsArea.handlers,
   ...planningArea.handlers,
   ...projectArea.handlers,

@@ -8,11 +8,12 @@ import { areaHandlers } from './areas';
 import type { Caller, OperationContext, ServerContext } from './core/context';
 import { parseInput } from './core/parseInput';
 import { lifecycleArea } from './lifecycle';
+import { moderationArea } from './moderation';
 
 type UntypedHandler = (context: OperationContext, input: unknown) => Promise<unknown>;
 
 const requestSchema = z.object({ operation: z.enum(OPERATION_NAMES), input: z.unknown() });
-const handlers = { ...areaHandlers, ...lifecycleArea.handlers };
+const handlers = { ...areaHandlers, ...moderationArea.handlers, ...lifecycleArea.handlers };
 
 /** The body of the `api` callable: checks the caller and the input, then routes to the handler. */
 export async function executeOperation(
@@ -35,7 +36,7 @@ export async function executeOperation(
     throw new AppError('unauthenticated');
   }
   const definition = getOperationDefinition(operation);
-  if (definition.requiresModerator && !caller.isModerator) {
+  if (definition.requiresModerator && !(await isModerator(context, user.id))) {
     throw new AppError('forbidden');
   }
   const handleOperation = handlers[operation] as UntypedHandler;
@@ -46,4 +47,9 @@ export async function executeOperation(
 
   // Parsing drops fields that the contract does not name, so a handler cannot leak them.
   return definition.output.parse(output);
+}
+
+/** Reads the account instead of the ID token, so that revoking the role takes effect at once. */
+async function isModerator({ auth }: ServerContext, userId: string): Promise<boolean> {
+  return (await auth.getUser(userId)).customClaims?.moderator === true;
 }

@@ -11,7 +11,7 @@ type OptionSheetProps<Value> = {
   title: string;
   options: Option<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   isVisible: boolean;
   onClose(): void;
 };

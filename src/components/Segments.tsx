@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 type SegmentsProps<Value> = {
   options: Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 /** Two to four tabs in one bar. For more options, use a `ChipBar`. */

@@ -33,7 +33,6 @@ export function getCaller({ auth }: CallableRequest<unknown>): Caller | null {
     email: auth.token.email ?? null,
     phone: auth.token.phone_number ?? null,
     signedInAt: auth.token.auth_time * 1000,
-    isModerator: auth.token.moderator === true,
   };
 }
 

@@ -31,7 +31,6 @@ export type Caller = {
   email: string | null;
   phone: string | null;
   signedInAt: number;
-  isModerator: boolean;
 };
 
 /** `user` is the caller's document, and its status is `active`. */

@@ -1,4 +1,5 @@
 import type {
+  BulkWriter,
   DocumentReference,
   DocumentSnapshot,
   Firestore,
@@ -7,6 +8,9 @@ import type {
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { AppError } from '../../../src/domain/errors';
+
+/** Firestore's limit for the values of one `in` or `array-contains-any` filter. */
+export const MAX_IN_VALUES = 30;
 
 export function parseDocument<Data>(
   snapshot: DocumentSnapshot,
@@ -45,12 +49,27 @@ export async function getDocumentsById<Data>(
   );
 }
 
+export async function countDocuments(query: Query): Promise<number> {
+  return (await query.count().get()).data().count;
+}
+
 /** Deletes the documents that match `query`, but not their subcollections. */
-export async function deleteDocuments(query: Query): Promise<void> {
+export function deleteDocuments(query: Query): Promise<void> {
+  return writeMatches(query, (writer, reference) => writer.delete(reference));
+}
+
+export function updateDocuments(query: Query, fields: Record<string, unknown>): Promise<void> {
+  return writeMatches(query, (writer, reference) => writer.update(reference, fields));
+}
+
+async function writeMatches(
+  query: Query,
+  writeDocument: (writer: BulkWriter, reference: DocumentReference) => Promise<unknown>,
+): Promise<void> {
   const snapshot = await query.select().get();
   const writer = query.firestore.bulkWriter();
   await Promise.all([
-    ...snapshot.docs.map(document => writer.delete(document.ref)),
+    ...snapshot.docs.map(document => writeDocument(writer, document.ref)),
     writer.close(),
   ]);
 }

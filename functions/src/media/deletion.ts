@@ -1,8 +1,9 @@
 import { chunk } from 'es-toolkit';
 import { warn } from 'firebase-functions/logger';
 import { DAY_MS } from '../../../src/domain/dates';
+import type { MediaRef } from '../../../src/domain/media/media';
 import { requireService, type ServerContext } from '../core/context';
-import { parseDocuments } from '../core/documents';
+import { getDocumentsById, parseDocuments } from '../core/documents';
 import { getPreviewObjectId, mediaRecordSchema, type MediaRecord } from './mediaRecord';
 
 const CONCURRENT_DELETIONS = 25;
@@ -17,6 +18,10 @@ export async function deleteMedia(context: ServerContext, records: MediaRecord[]
   }
 }
 
+export async function deleteMediaByIds(context: ServerContext, mediaIds: string[]): Promise<void> {
+  await deleteMedia(context, await getMediaRecords(context, mediaIds));
+}
+
 export async function sweepAbandonedMedia(context: ServerContext): Promise<void> {
   const snapshot = await context.db
     .collection('media')
@@ -27,17 +32,38 @@ export async function sweepAbandonedMedia(context: ServerContext): Promise<void>
   await deleteMedia(context, parseDocuments(snapshot, mediaRecordSchema));
 }
 
+/** A held file outlasts its deletion until it is released, so that moderators can review a report. */
+export async function setMediaHeld(
+  context: ServerContext,
+  media: MediaRef[],
+  isHeld: boolean,
+): Promise<void> {
+  const records = (
+    await getMediaRecords(
+      context,
+      media.map(({ id }) => id),
+    )
+  ).map(record => ({ ...record, isHeld }));
+  await Promise.all(records.map(({ id }) => context.db.doc(`media/${id}`).update({ isHeld })));
+  await deleteMedia(
+    context,
+    records.filter(record => record.status === 'deleting'),
+  );
+}
+
+export async function getMediaRecords(
+  { db }: ServerContext,
+  mediaIds: string[],
+): Promise<MediaRecord[]> {
+  return [...(await getDocumentsById(db, 'media', mediaIds, mediaRecordSchema)).values()];
+}
+
 async function deleteFile(context: ServerContext, record: MediaRecord): Promise<void> {
   const reference = context.db.doc(`media/${record.id}`);
-  try {
-    const storage = requireService(context, 'media');
-    await Promise.all([
-      storage.deleteObject(record.id),
-      storage.deleteObject(getPreviewObjectId(record)),
-    ]);
+  if (!record.isHeld && (await tryDeleteObjects(context, record))) {
     await reference.delete();
-  } catch (error) {
-    warn(`Deleting media ${record.id} failed; the next sweep retries`, error);
+  } else {
+    // Unattached and old, so every sweep tries again.
     await reference.set({
       ...record,
       status: 'deleting',
@@ -45,5 +71,19 @@ async function deleteFile(context: ServerContext, record: MediaRecord): Promise<
       uploaderId: '',
       createdAt: 0,
     });
+  }
+}
+
+async function tryDeleteObjects(context: ServerContext, record: MediaRecord): Promise<boolean> {
+  try {
+    const storage = requireService(context, 'media');
+    await Promise.all([
+      storage.deleteObject(record.id),
+      storage.deleteObject(getPreviewObjectId(record)),
+    ]);
+    return true;
+  } catch (error) {
+    warn(`Deleting the objects of media ${record.id} failed`, error);
+    return false;
   }
 }

@@ -10,6 +10,7 @@ export const mediaRecordSchema = mediaRefSchema.extend({
   status: z.enum(['uploading', 'ready', 'deleting']),
   /** The path of the document that shows the file. Null until attached, and then it is swept. */
   ownerPath: z.string().nullable(),
+  isHeld: z.boolean().default(false),
   createdAt: timestampSchema,
 });
 

@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
-import { getDocumentsById } from '../core/documents';
 import type { Handler } from '../core/serverArea';
-import { mediaRecordSchema, type MediaRecord } from './mediaRecord';
+import { getMediaRecords } from './deletion';
+import type { MediaRecord } from './mediaRecord';
 import { getMediaViews } from './views';
 
 /** Owner paths that every member of the root document may see, as in `firestore.rules`. */
@@ -9,7 +9,7 @@ const MEMBER_VISIBLE_PATH = /^(projects\/[^/]+(?=\/cover$)|conversations\/[^/]+|
 
 export const getVisibleViews: Handler<'media.getViews'> = async (context, { mediaIds }) => {
   const { db, user } = context;
-  const records = [...(await getDocumentsById(db, 'media', mediaIds, mediaRecordSchema)).values()];
+  const records = await getMediaRecords(context, mediaIds);
   const roots = await Promise.all(
     uniq(compact(records.map(getRootPath))).map(path => db.doc(path).get()),
   );

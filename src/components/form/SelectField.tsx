@@ -18,7 +18,7 @@ type SelectFieldOptions<Value> = FieldFrameProps & {
 
 type SelectFieldProps<Value> = SelectFieldOptions<Value> & {
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 export function SelectField<Value>({
