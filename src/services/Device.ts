@@ -73,7 +73,11 @@ export interface Device {
   getDeviceId(): Promise<string>;
   getAppVersion(): string;
   /** Asks for biometrics, or for the device passcode where there are none. */
-  requestUnlock(texts: { prompt: string; cancelLabel: string }): Promise<UnlockResult>;
+  requestUnlock(texts: {
+    prompt: string;
+    cancelLabel: string;
+    passcodeLabel: string;
+  }): Promise<UnlockResult>;
 
   /** Resolves to whether notifications may be shown. */
   requestNotificationPermission(): Promise<boolean>;

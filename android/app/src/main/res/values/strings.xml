@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">HaiHo</string>
+    <string name="app_name">Hai Họ</string>
 </resources>
