@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../constants/theme';
+import { IsConcealedContext } from '../context/LockContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -24,10 +25,17 @@ export function FullScreenModal({
 }: FullScreenModalProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isConcealed = useContext(IsConcealedContext);
 
   // On Android a modal is a separate window and needs its own gesture root.
   return (
-    <Modal aria-label={title} animationType="fade" statusBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={!isConcealed}
+      aria-label={title}
+      animationType="fade"
+      statusBarTranslucent
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView
         style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >

@@ -1,10 +1,17 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../constants/theme';
+import { IsConcealedContext } from '../context/LockContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -33,6 +40,7 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isConcealed = useContext(IsConcealedContext);
   // Lists hold a sheet in each row, so one is mounted only when it is first opened.
   const [wasOpened, setWasOpened] = useState(isVisible);
   if (isVisible && !wasOpened) {
@@ -44,7 +52,7 @@ export function Sheet({
   return (
     <Modal
       aria-label={title}
-      isVisible={isVisible}
+      isVisible={isVisible && !isConcealed}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}

@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, typography } from '../constants/theme';
+import { useDeviceNotifications } from '../features/notifications/useDeviceNotifications';
 import { MeScreen } from '../screens/Account/MeScreen';
 import { DiscoverScreen } from '../screens/Discover/DiscoverScreen';
 import { FeedScreen } from '../screens/Feed/FeedScreen';
@@ -23,6 +24,7 @@ const TAB_BAR_HEIGHT = 60;
 export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useDeviceNotifications();
 
   return (
     <Tabs.Navigator

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import type { Identity } from '../api/Api';
 import { LoadingState } from '../components/LoadableView';
 import { useServices } from '../context/ServicesContext';
+import { LockProvider } from '../features/lock/LockProvider';
 import { SessionProvider } from '../sync/SessionProvider';
 import { AccountGate } from './AccountGate';
 import { AppNavigator } from './AppNavigator';
@@ -29,7 +30,9 @@ export function RootNavigator(): ReactElement {
   return (
     <SessionProvider key={identity.userId} identity={identity}>
       <AccountGate>
-        <AppNavigator initialUrl={latestUrl} />
+        <LockProvider>
+          <AppNavigator initialUrl={latestUrl} />
+        </LockProvider>
       </AccountGate>
     </SessionProvider>
   );

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import type { DataSource } from '../api/Api';
 import { useServices } from '../context/ServicesContext';
 import { useIsOnline } from '../store/hooks';
-import type { Loadable } from '../types/Loadable';
+import type { Loadable, PagedLoadable } from '../types/Loadable';
 import { watchWithRetry } from './watchWithRetry';
 
 export type LiveItems<Item> = Loadable<Item[]> & { isReconnecting: boolean };
@@ -42,5 +42,21 @@ export function useLiveItems<Item>(source: DataSource<Item> | null): LiveItems<I
     error: isReconnecting ? { code: isOnline ? 'unreachable' : 'offline', params: {} } : undefined,
     refetch: retrySubscription,
     isReconnecting,
+  };
+}
+
+const LIVE_PAGE_SIZE = 30;
+
+/** Like `useLiveItems`, with a limit that grows by a page each time the list reaches its end. */
+export function useLivePages<Item>(
+  getSource: (limit: number) => DataSource<Item>,
+): PagedLoadable<Item> {
+  const [limit, setLimit] = useState(LIVE_PAGE_SIZE);
+  const items = useLiveItems(getSource(limit));
+  const hasNextPage = items.data?.length === limit;
+  return {
+    ...items,
+    hasNextPage,
+    fetchNextPage: () => hasNextPage && setLimit(limit + LIVE_PAGE_SIZE),
   };
 }

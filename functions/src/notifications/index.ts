@@ -1,10 +1,12 @@
 import type { notificationsOperations } from '../../../src/domain/notifications/operations';
 import { deleteDocuments } from '../core/documents';
 import type { ServerArea } from '../core/serverArea';
+import { sendOverdueReminders } from './overduePayments';
 import { deletePushToken, registerPushToken } from './push';
 
 export const notificationsArea: ServerArea<typeof notificationsOperations> = {
   handlers: { 'push.registerToken': registerPushToken, 'push.deleteToken': deletePushToken },
+  hourlyJobs: [sendOverdueReminders],
 
   async deleteUserData({ db }, userId) {
     await deleteDocuments(db.collection('pushTokens').where('userId', '==', userId));

@@ -17,6 +17,8 @@ export type AccountErrorCode =
   | 'termsNotAccepted'
   | 'wrongCode'
   | 'codeExpired'
+  | 'unlockFailed'
+  | 'noPasscode'
   | 'birthDateLocked';
 
 export const registrationSchema = z.object({

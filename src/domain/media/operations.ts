@@ -1,15 +1,22 @@
 import { z } from 'zod';
 import type { OperationGroup } from '../operationDefinition';
 import { idSchema } from '../schemas';
+import { albumOperations } from './albumOperations';
 import { mediaViewSchema } from './media';
 import { uploadRequestSchema, uploadTicketsSchema } from './upload';
 
 export type MediaErrorCode =
-  'unsupportedMedia' | 'mediaTooLarge' | 'videoTooLong' | 'uploadFailed' | 'tooManyMedia';
+  | 'unsupportedMedia'
+  | 'mediaTooLarge'
+  | 'videoTooLong'
+  | 'uploadFailed'
+  | 'tooManyMedia'
+  | 'mediaOfOtherPerson';
 
 const mediaIdInputSchema = z.object({ mediaId: idSchema });
 
 export const mediaOperations = {
+  ...albumOperations,
   'media.startUpload': { input: uploadRequestSchema, output: uploadTicketsSchema },
   'media.confirmUpload': { input: mediaIdInputSchema, output: z.void() },
   'media.discardUpload': { input: mediaIdInputSchema, output: z.void() },

@@ -1,7 +1,8 @@
+import { findKey } from 'es-toolkit';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../schemas';
 
-/** Every kind, under the heading that it has in the settings. */
+/** Every kind, by the area that sends it. */
 export const NOTIFICATION_SECTIONS = {
   wedding: [
     'rsvp',
@@ -59,7 +60,13 @@ export const notificationSchema = z.object({
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 export type AppNotification = z.infer<typeof notificationSchema>;
 
+export type NotificationSection = keyof typeof NOTIFICATION_SECTIONS;
+
+export function getKindSection(kind: NotificationKind): NotificationSection {
+  return findKey(NOTIFICATION_SECTIONS, (kinds: readonly string[]) => kinds.includes(kind))!;
+}
+
 /** These kinds show outside the lock, so they carry no name, and their push text is generic. */
 export function isDatingKind(kind: NotificationKind): boolean {
-  return NOTIFICATION_SECTIONS.dating.some(datingKind => datingKind === kind);
+  return getKindSection(kind) === 'dating';
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { NotificationBell } from '../notifications/NotificationBell';
 
 type TabScreenProps = PropsWithChildren<{ title: string; actions?: ReactNode }>;
 
@@ -18,6 +19,7 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactEl
             {title}
           </AppText>
           {actions}
+          <NotificationBell />
         </Row>
       </View>
       <View style={[styles.column, styles.flexible]}>{children}</View>

@@ -1,8 +1,9 @@
 import { legal } from './legal';
+import { lock } from './lock';
 import { settings } from './settings';
 import { signIn } from './signIn';
 
-export const accountMessages = { signIn, settings, legal };
+export const accountMessages = { signIn, settings, legal, lock };
 
 export const accountErrors = {
   invalidPhone: { vi: 'Số điện thoại chưa đúng.', en: 'This is not a valid phone number.' },
@@ -40,6 +41,14 @@ export const accountErrors = {
   codeExpired: {
     vi: 'Mã này đã hết hiệu lực. Hãy lấy mã mới.',
     en: 'This code is no longer valid. Ask for a new one.',
+  },
+  unlockFailed: {
+    vi: 'Chưa xác minh được là bạn. Vui lòng thử lại.',
+    en: 'We could not confirm that it is you. Please try again.',
+  },
+  noPasscode: {
+    vi: 'Máy này chưa có khóa màn hình. Hãy đặt mật mã và vân tay trong Cài đặt của máy, rồi thử lại.',
+    en: 'This phone has no screen lock. Set a passcode and a fingerprint in its Settings, then try again.',
   },
   birthDateLocked: {
     vi: 'Người dưới 18 tuổi không thể đổi sang ngày sinh sớm hơn. Vui lòng liên hệ hỗ trợ.',

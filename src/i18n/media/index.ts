@@ -1,3 +1,5 @@
+import { albums } from './albums';
+
 const media = {
   add: { vi: 'Thêm ảnh', en: 'Add photos' },
   addWithVideo: { vi: 'Thêm ảnh, video', en: 'Add photos, videos' },
@@ -12,7 +14,7 @@ const media = {
   next: { vi: 'Ảnh sau', en: 'Next' },
 };
 
-export const mediaMessages = { media };
+export const mediaMessages = { media, albums };
 
 export const mediaErrors = {
   unsupportedMedia: {
@@ -30,6 +32,10 @@ export const mediaErrors = {
   uploadFailed: {
     vi: 'Tải lên chưa thành công. Hãy thử lại hoặc bỏ tệp này.',
     en: 'The upload failed. Try again or remove the file.',
+  },
+  mediaOfOtherPerson: {
+    vi: 'Bạn không thể xóa ảnh do người khác thêm.',
+    en: 'You cannot delete what someone else added.',
   },
   tooManyMedia: {
     vi: 'Chỉ thêm được tối đa {{limit}} ảnh hoặc video.',

@@ -1,3 +1,4 @@
+import { notificationKind } from './notificationKind';
 import { notificationText } from './notificationText';
 
 const notifications = {
@@ -5,6 +6,14 @@ const notifications = {
   bell: { vi: 'Thông báo, {{count}} chưa đọc', en: 'Notifications, {{count}} unread' },
   genericPush: { vi: 'Bạn có thông báo mới', en: 'You have a new notification' },
   moreEvents: { vi: 'và {{count}} lượt khác', en: 'and {{count}} more' },
+  paymentTomorrow: {
+    vi: 'Ngày mai đến hạn thanh toán “{{subject}}”',
+    en: 'The payment “{{subject}}” is due tomorrow',
+  },
+  settingsHint: {
+    vi: 'Chọn những việc bạn muốn được báo.',
+    en: 'Choose what you want to be told about.',
+  },
   unread: { vi: 'Mới', en: 'New' },
   markAllRead: { vi: 'Đánh dấu tất cả đã đọc', en: 'Mark all as read' },
   emptyTitle: { vi: 'Chưa có thông báo', en: 'No notifications yet' },
@@ -14,6 +23,6 @@ const notifications = {
   },
 };
 
-export const notificationsMessages = { notifications, notificationText };
+export const notificationsMessages = { notifications, notificationKind, notificationText };
 
 export const notificationsErrors = {};

@@ -1,0 +1,13 @@
+import { createContext } from 'react';
+import { createRequiredContext } from './createRequiredContext';
+
+type Lock = {
+  isLocked: boolean;
+  /** Shows the system prompt and resolves to false when it is cancelled. Rejects when it fails. */
+  unlockApp(): Promise<boolean>;
+};
+
+export const [LockContext, useLock] = createRequiredContext<Lock>('LockContext');
+
+/** True inside locked content. Modals read it, because hiding their parent view does not hide them. */
+export const IsConcealedContext = createContext(false);

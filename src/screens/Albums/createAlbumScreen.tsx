@@ -1,0 +1,32 @@
+import type { FunctionComponent, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadableView } from '../../components/LoadableView';
+import { Screen } from '../../components/Screen';
+import type { AlbumView } from '../../domain/media/album';
+import { LockGate } from '../../features/lock/LockGate';
+import { useOperationQuery } from '../../store/useOperationQuery';
+
+export type AlbumScreenProps = { album: AlbumView };
+type AlbumRouteProps = { route: { params: { albumId: string } } };
+
+/** Wraps a screen whose route has an `albumId`. A couple space's album is behind the lock. */
+export function createAlbumScreen(
+  Content: FunctionComponent<AlbumScreenProps>,
+): FunctionComponent<AlbumRouteProps> {
+  return function AlbumRoute({ route }: AlbumRouteProps): ReactElement {
+    const { t } = useTranslation();
+    const result = useOperationQuery('album.get', route.params);
+    if (!result.data) {
+      return (
+        <Screen title={t('albums.title')}>
+          <LoadableView loadable={result}>{() => null}</LoadableView>
+        </Screen>
+      );
+    }
+    return (
+      <LockGate title={t('albums.title')} isProtected={result.data.ownerType === 'couple'}>
+        <Content album={result.data} />
+      </LockGate>
+    );
+  };
+}
