@@ -5,6 +5,12 @@ import type { BuildOptions } from 'esbuild';
 import rootManifest from '../../package.json';
 
 const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions'] as const;
+/** The PDF code reads their TTF files at run time. */
+const PDF_FONT_PACKAGES = [
+  '@expo-google-fonts/be-vietnam-pro',
+  '@expo-google-fonts/great-vibes',
+  '@expo-google-fonts/playfair-display',
+] as const;
 
 /**
  * Prepares `<outputDirectory>/functions` and `<outputDirectory>/hosting`, and resolves to the
@@ -24,7 +30,7 @@ export async function prepareBundle(
     type: 'module',
     main: 'index.js',
     engines: { node: '22' },
-    dependencies: pick(rootManifest.devDependencies, EXTERNAL_PACKAGES),
+    dependencies: pick(rootManifest.devDependencies, [...EXTERNAL_PACKAGES, ...PDF_FONT_PACKAGES]),
   };
   await writeFile(join(functionsDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
 

@@ -1,0 +1,82 @@
+import { AppError } from '../../../src/domain/errors';
+import type { InvitationContent } from '../../../src/domain/invitation/content';
+import {
+  isRsvpOpen,
+  selectVisibleCeremonies,
+  type InvitationSettings,
+} from '../../../src/domain/invitation/invitation';
+import type { Ceremony, Guest, Project } from '../../../src/domain/project/collections';
+import { getCoupleIds } from '../../../src/domain/project/permissions';
+import type { ServerContext } from '../core/context';
+import { hashText } from '../core/hashing';
+import { sendNotification, type NotificationEvent } from '../notifications/sendNotification';
+import { getProject, listEntities } from '../project/access';
+import { resolveGuest } from './guests';
+import { findInvitation } from './invitationRecord';
+import { findLink } from './linkRecord';
+
+/** What one link gives one device access to. */
+export type Visit = {
+  token: string;
+  /** Identifies the device within this project only. The device id itself is never stored. */
+  deviceKey: string;
+  project: Project;
+  content: InvitationContent;
+  settings: InvitationSettings;
+  /** Null unless the link is a personal one. */
+  guest: Guest | null;
+  ceremonies: Ceremony[];
+  isPreview: boolean;
+  isRsvpOpen: boolean;
+};
+
+/** Throws `notFound` for an unknown, revoked or expired link, and for that of a deleted guest. */
+export async function loadVisit(
+  context: ServerContext,
+  token: string,
+  deviceId: string,
+): Promise<Visit> {
+  const link = await findLink(context, token);
+  if (!link) {
+    throw new AppError('notFound');
+  }
+  const [project, invitation, ceremonies, guest] = await Promise.all([
+    getProject(context, link.projectId),
+    findInvitation(context, link.projectId),
+    listEntities(context, link.projectId, 'ceremonies'),
+    link.guestId ? resolveGuest(context, link.projectId, link.guestId) : null,
+  ]);
+  const isPreview = link.kind === 'preview';
+  const content = isPreview ? invitation?.draft : invitation?.published;
+  if (!project || !invitation || !content || (link.kind === 'personal' && !guest)) {
+    throw new AppError('notFound');
+  }
+  return {
+    token,
+    deviceKey: hashText(`${project.id}/${deviceId}`),
+    project,
+    content,
+    settings: invitation.settings,
+    guest,
+    ceremonies: selectVisibleCeremonies(content, ceremonies, guest),
+    isPreview,
+    isRsvpOpen: isRsvpOpen(
+      isPreview ? 'published' : invitation.state,
+      content.rsvpDeadline,
+      context.now,
+    ),
+  };
+}
+
+/** `screenPath` is the path below the project of the screen that a tap opens. */
+export function notifyCouple(
+  context: ServerContext,
+  { project }: Visit,
+  { screenPath, ...event }: Pick<NotificationEvent, 'kind' | 'actorName'> & { screenPath: string },
+): Promise<void> {
+  return sendNotification(context, {
+    ...event,
+    recipientIds: getCoupleIds(project.members),
+    link: `/projects/${project.id}/${screenPath}`,
+  });
+}
