@@ -10,6 +10,8 @@ export const targetSchema = z.object({
   targetId: idSchema,
 });
 export type Target = z.infer<typeof targetSchema>;
+/** `label` names the target in the user's own lists. */
+export type LabeledTarget = Target & { label: string };
 
 export const markerSchema = targetSchema.extend({ label: z.string(), createdAt: timestampSchema });
 export type Marker = z.infer<typeof markerSchema>;

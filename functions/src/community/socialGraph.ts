@@ -15,10 +15,12 @@ const socialGraphSchema = z.object({
   groupIds: idListSchema,
   followedPageIds: idListSchema,
   managedPageIds: idListSchema,
+  /** Set by a moderator. */
+  isProfileHidden: z.boolean().default(false),
 });
 
 export type SocialGraph = z.infer<typeof socialGraphSchema>;
-export type GraphList = Exclude<keyof SocialGraph, 'id'>;
+export type GraphList = Extract<keyof SocialGraph, `${string}Ids`>;
 
 const MAX_LENGTHS: Record<GraphList, number> = {
   friendIds: COMMUNITY_LIMITS.friendsPerUser,

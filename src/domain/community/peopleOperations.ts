@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { userSummarySchema } from '../account/user';
 import type { OperationGroup } from '../operationDefinition';
-import { emptySchema, idSchema } from '../schemas';
+import { emptySchema, idSchema, nameSchema } from '../schemas';
+import { personSchema, profileSchema } from './profile';
 
 const userIdSchema = z.object({ userId: idSchema });
 const userListSchema = z.array(userSummarySchema);
@@ -11,6 +12,19 @@ const relationChange = { input: userIdSchema, output: z.void(), invalidates: ['*
 const requestChange = { ...relationChange, invalidates: ['friend', 'profile'] };
 
 export const peopleOperations = {
+  'profile.get': { input: userIdSchema, output: profileSchema },
+  'profile.search': { input: z.object({ query: nameSchema }), output: z.array(personSchema) },
+  /** The owner writes `bio` and `profileAudience` directly. */
+  'profile.update': {
+    input: z.object({
+      displayName: nameSchema,
+      avatarId: idSchema.nullable(),
+      coverId: idSchema.nullable(),
+    }),
+    output: z.void(),
+    invalidates: ['*'],
+  },
+
   'friend.list': { input: emptySchema, output: userListSchema },
   'friend.listRequests': {
     input: emptySchema,

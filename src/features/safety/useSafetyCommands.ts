@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/toasts';
+import type { UserSummary } from '../../domain/account/user';
+import type { LabeledTarget } from '../../domain/markers';
+import { useCallOperation } from '../../store/useCallOperation';
+import { useOwnDocuments } from '../../store/useOwnDocuments';
+
+export type BlockTarget = Pick<UserSummary, 'id' | 'displayName'>;
+
+type SafetyCommands = {
+  setBlocked(user: BlockTarget, isBlocked: boolean): Promise<void>;
+  setMuted(target: LabeledTarget, isMuted: boolean): Promise<void>;
+  setHidden(target: LabeledTarget, isHidden: boolean): Promise<void>;
+};
+
+/** Each command confirms itself in a toast that offers undo. */
+export function useSafetyCommands(): SafetyCommands {
+  const { t } = useTranslation();
+  const callOperation = useCallOperation();
+  const { setMarker } = useOwnDocuments();
+
+  function offerUndo(message: string, undoCommand: () => unknown): void {
+    showToast(message, { action: { label: t('common.undo'), onPress: undoCommand } });
+  }
+
+  return {
+    async setBlocked({ id: userId, displayName: name }, isBlocked) {
+      if (isBlocked) {
+        await callOperation('block.add', { userId });
+        // A block is confirmed beforehand, because undo could not restore the friendship.
+        showToast(t('safety.blockDone', { name }));
+      } else {
+        await callOperation('block.remove', { userId });
+        offerUndo(t('safety.unblockDone', { name }), () => callOperation('block.add', { userId }));
+      }
+    },
+    async setMuted(target, isMuted) {
+      await setMarker('muted', target, isMuted);
+      offerUndo(t(isMuted ? 'safety.muteDone' : 'safety.unmuteDone', { name: target.label }), () =>
+        setMarker('muted', target, !isMuted),
+      );
+    },
+    async setHidden(target, isHidden) {
+      await setMarker('hidden', target, isHidden);
+      offerUndo(t(isHidden ? 'safety.hideDone' : 'safety.unhideDone'), () =>
+        setMarker('hidden', target, !isHidden),
+      );
+    },
+  };
+}
