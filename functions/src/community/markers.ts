@@ -1,7 +1,13 @@
 import { chunk, uniq } from 'es-toolkit';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
-import { getTargetKey, type MarkerList, type Target } from '../../../src/domain/markers';
-import type { OperationContext } from '../core/context';
+import {
+  getTargetKey,
+  MARKER_LISTS,
+  type MarkerList,
+  type Target,
+} from '../../../src/domain/markers';
+import type { OperationContext, ServerContext } from '../core/context';
+import { deleteDocuments } from '../core/documents';
 
 /** The number of values that Firestore allows in an `in` filter. */
 export const MAX_IN_VALUES = 30;
@@ -38,4 +44,24 @@ export async function omitMarked<Item>(
 ): Promise<Item[]> {
   const isMarked = await loadMarkers(context, list, items.flatMap(getTargets));
   return items.filter(item => !getTargets(item).some(isMarked));
+}
+
+/** Deletes every user's markers of the targets, because a marker's label copies the target's text. */
+export async function deleteMarkers(
+  { db }: ServerContext,
+  targetType: Target['targetType'],
+  targetIds: string[],
+): Promise<void> {
+  for (const batch of chunk(targetIds, MAX_IN_VALUES)) {
+    await Promise.all(
+      MARKER_LISTS.map(list =>
+        deleteDocuments(
+          db
+            .collectionGroup(list)
+            .where('targetType', '==', targetType)
+            .where('targetId', 'in', batch),
+        ),
+      ),
+    );
+  }
 }

@@ -14,6 +14,7 @@ import { changeMembership } from './channels/memberships';
 import { changeFollow, deletePageData } from './channels/pages';
 import { deleteComments } from './comments/writeComments';
 import { listRequestUserIds } from './friends';
+import { deleteMarkers } from './markers';
 import { removeLike } from './posts/likes';
 import { deleteMatchingPosts } from './posts/postDeletion';
 import { getGraphReference, getSocialGraph, removeAllEdges } from './socialGraph';
@@ -63,6 +64,7 @@ export async function deleteUserData(context: ServerContext, userId: string): Pr
   await Promise.all([
     deleteDocuments(requests.where('senderId', '==', userId)),
     deleteDocuments(requests.where('recipientId', '==', userId)),
+    deleteMarkers(context, 'user', [userId]),
     removeAllEdges(context, 'friendIds', userId),
     removeAllEdges(context, 'blockedIds', userId),
     deleteAttachedMedia(context, `users/${userId}/avatar`),

@@ -96,6 +96,11 @@ export type GroupView = z.infer<typeof groupViewSchema>;
 export type PageView = z.infer<typeof pageViewSchema>;
 export type ChannelMember = z.infer<typeof channelMemberSchema>;
 
+/** Whether a viewer may read the group's posts and its list of members. */
+export function canReadGroup({ privacy }: Pick<Group, 'privacy'>, isMember: boolean): boolean {
+  return privacy === 'public' || isMember;
+}
+
 export function getAdminRole(
   { adminIds }: Pick<Channel, 'adminIds'>,
   userId: string,

@@ -61,6 +61,7 @@ export const postViewSchema = postSchema
     media: z.array(mediaViewSchema),
     isLiked: z.boolean(),
     isSaved: z.boolean(),
+    canComment: z.boolean(),
     canEdit: z.boolean(),
     canDelete: z.boolean(),
   });
@@ -81,6 +82,10 @@ export type FeedCursor = z.infer<typeof feedCursorSchema>;
 
 export function hasContent({ text, mediaIds }: { text: string; mediaIds: string[] }): boolean {
   return text.trim() !== '' || mediaIds.length > 0;
+}
+
+export function isChannelDestination({ groupId, pageId }: Destination): boolean {
+  return groupId !== null || pageId !== null;
 }
 
 export function isValidDestination({ audience, groupId, pageId }: Destination): boolean {

@@ -38,6 +38,7 @@ export const group = {
   title: { vi: 'Nhóm', en: 'Group' },
   listTitle: { vi: 'Nhóm', en: 'Groups' },
   search: { vi: 'Tìm nhóm', en: 'Search groups' },
+  open: { vi: 'Xem nhóm', en: 'Open group' },
   create: { vi: 'Tạo nhóm', en: 'Create group' },
   edit: { vi: 'Sửa nhóm', en: 'Edit group' },
   delete: { vi: 'Xóa nhóm', en: 'Delete group' },
@@ -72,7 +73,6 @@ export const group = {
     vi: 'Những bài bạn đã đăng vẫn còn trong nhóm.',
     en: 'Your posts stay in the group.',
   },
-  approve: { vi: 'Duyệt', en: 'Approve' },
   removeMember: { vi: 'Mời ra khỏi nhóm', en: 'Remove from group' },
   removeMemberTitle: { vi: 'Mời {{name}} ra khỏi nhóm?', en: 'Remove {{name}} from the group?' },
   removeMemberMessage: {

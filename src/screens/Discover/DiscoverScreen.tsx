@@ -1,8 +1,25 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Segments } from '../../components/Segments';
+import { SearchButton } from '../../features/tabs/SearchButton';
 import { TabScreen } from '../../features/tabs/TabScreen';
+import { GroupDirectory, PageDirectory } from './ChannelDirectory';
+
+/** Each component is its segment's whole scrolling body, and shows `header` at the top. */
+const SEGMENTS = [
+  { value: 'groups', labelKey: 'group.listTitle', Body: GroupDirectory },
+  { value: 'pages', labelKey: 'page.listTitle', Body: PageDirectory },
+] as const;
 
 export function DiscoverScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('tabs.discover')} />;
+  const [segment, setSegment] = useState<string>(SEGMENTS[0].value);
+  const { Body } = SEGMENTS.find(({ value }) => value === segment) ?? SEGMENTS[0];
+  const options = SEGMENTS.map(({ value, labelKey }) => ({ value, label: t(labelKey) }));
+
+  return (
+    <TabScreen title={t('tabs.discover')} actions={<SearchButton />}>
+      <Body header={<Segments options={options} value={segment} onChange={setSegment} />} />
+    </TabScreen>
+  );
 }

@@ -1,19 +1,53 @@
-import { useNavigation } from '@react-navigation/native';
-import Heart from 'lucide-react-native/icons/heart';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Segments } from '../../components/Segments';
+import { feedSortSchema } from '../../domain/community/post';
+import { FindFriendsButton } from '../../features/people/FindFriendsButton';
+import { ComposerPrompt } from '../../features/posts/ComposerPrompt';
+import { PostList } from '../../features/posts/PostList';
+import { SearchButton } from '../../features/tabs/SearchButton';
 import { TabScreen } from '../../features/tabs/TabScreen';
+import { useProjects } from '../../store/projectHooks';
+import { useFeed } from './useFeed';
+import { WelcomeCard } from './WelcomeCard';
 
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { sort, changeSort, posts } = useFeed();
+  const hasProject = useProjects().length > 0;
+
   return (
-    <TabScreen title={t('common.appName')}>
-      <EmptyState icon={Heart} title={t('project.emptyTitle')} message={t('project.emptyMessage')}>
-        <Button label={t('project.create')} onPress={() => navigation.navigate('NewProject')} />
-      </EmptyState>
+    <TabScreen title={t('common.appName')} actions={<SearchButton />}>
+      {sort && (
+        <PostList
+          loadable={posts}
+          header={
+            <>
+              {!hasProject && <WelcomeCard />}
+              <ComposerPrompt label={t('composer.prompt')} />
+              <Segments
+                options={feedSortSchema.options.map(value => ({
+                  value,
+                  label: t(`feed.${value}`),
+                }))}
+                value={sort}
+                onChange={changeSort}
+              />
+            </>
+          }
+          empty={
+            <EmptyState
+              icon={Newspaper}
+              title={t('feed.emptyTitle')}
+              message={t('feed.emptyMessage')}
+            >
+              {hasProject && <FindFriendsButton />}
+            </EmptyState>
+          }
+        />
+      )}
     </TabScreen>
   );
 }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import {
+  canReadGroup,
   getAdminRole,
   groupSchema,
   pageSchema,
@@ -94,7 +95,7 @@ export async function requireReadableGroup(
   groupId: string,
 ): Promise<Group> {
   const group = await requireChannel(context, GROUPS, groupId);
-  if (group.privacy === 'private' && !context.viewer.groupIds.includes(groupId)) {
+  if (!canReadGroup(group, context.viewer.groupIds.includes(groupId))) {
     throw new AppError('notFound');
   }
   return group;

@@ -8,7 +8,7 @@ import { toSearchPrefixes } from '../../../../src/domain/names';
 import type { ServerContext } from '../../core/context';
 import { consumeRateLimit } from '../../core/rateLimit';
 import { deleteMediaUnder, setAttachedMedia } from '../../media/attachments';
-import { omitMarked } from '../markers';
+import { deleteMarkers, omitMarked } from '../markers';
 import { readQueryPage, type ResultPage } from '../paging';
 import { deleteMatchingPosts } from '../posts/postDeletion';
 import { RATE_LIMITS } from '../rateLimits';
@@ -107,6 +107,7 @@ export async function deleteChannelData<Data extends Channel>(
     db.collection('posts').where('audienceKey', '==', kind.getAudienceKey(channelId)),
   );
   await deleteMediaUnder(context, reference.path);
+  await deleteMarkers(context, kind.targetType, [channelId]);
   await db.recursiveDelete(reference);
 }
 

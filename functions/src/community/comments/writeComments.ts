@@ -8,6 +8,7 @@ import type { ServerContext } from '../../core/context';
 import { consumeRateLimit } from '../../core/rateLimit';
 import type { Handler } from '../../core/serverArea';
 import { tryConditionalWrite } from '../conditionalWrite';
+import { deleteMarkers } from '../markers';
 import { notifyUsers } from '../notifyUsers';
 import {
   assertCanWriteIn,
@@ -78,13 +79,15 @@ export const deleteComment: Handler<'comment.delete'> = withViewer(
 );
 
 /** Lowers the post's counter by the number of comments that still existed. */
-export function deleteComments(
-  { db }: ServerContext,
+export async function deleteComments(
+  context: ServerContext,
   postId: string,
   commentIds: string[],
 ): Promise<void> {
+  const { db } = context;
   const postReference = db.doc(`posts/${postId}`);
-  return db.runTransaction(async transaction => {
+  await deleteMarkers(context, 'comment', commentIds);
+  await db.runTransaction(async transaction => {
     const [post, ...comments] = await transaction.getAll(
       postReference,
       ...commentIds.map(id => db.doc(`comments/${id}`)),

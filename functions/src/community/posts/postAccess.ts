@@ -1,12 +1,13 @@
 import { compact } from 'es-toolkit';
 import type { User } from '../../../../src/domain/account/user';
 import {
+  canReadGroup,
   groupSchema,
   pageSchema,
   type Group,
   type Page,
 } from '../../../../src/domain/community/channel';
-import { postSchema, type Post } from '../../../../src/domain/community/post';
+import { isChannelDestination, postSchema, type Post } from '../../../../src/domain/community/post';
 import { AppError } from '../../../../src/domain/errors';
 import { getUsers } from '../../account/users';
 import { getDocumentsById, requireDocument } from '../../core/documents';
@@ -35,7 +36,7 @@ export async function filterVisiblePosts(
     const group = post.groupId ? groups.get(post.groupId) : undefined;
     const page = post.pageId ? pages.get(post.pageId) : undefined;
     const channel = group ?? page;
-    const isChannelDeleted = !channel && (post.groupId !== null || post.pageId !== null);
+    const isChannelDeleted = !channel && isChannelDestination(post);
     const content = {
       author,
       audience: group?.privacy === 'public' ? 'public' : post.audience,
@@ -79,18 +80,19 @@ export async function requireDiscussion(
   postId: string,
 ): Promise<VisiblePost> {
   const post = await requireVisiblePost(context, postId);
-  if (post.group?.privacy === 'private' && !context.viewer.groupIds.includes(post.group.id)) {
+  if (post.group && !canReadGroup(post.group, context.viewer.groupIds.includes(post.group.id))) {
     throw new AppError('notFound');
   }
   return post;
 }
 
 /** Anyone can read a public group, but only its members write in it. */
-export function assertCanWriteIn(
-  { viewer }: ViewerContext,
-  { groupId }: Pick<Post, 'groupId'>,
-): void {
-  if (groupId && !viewer.groupIds.includes(groupId)) {
+export function canWriteIn({ viewer }: ViewerContext, { groupId }: Pick<Post, 'groupId'>): boolean {
+  return groupId === null || viewer.groupIds.includes(groupId);
+}
+
+export function assertCanWriteIn(context: ViewerContext, destination: Pick<Post, 'groupId'>): void {
+  if (!canWriteIn(context, destination)) {
     throw new AppError('groupMembersOnly');
   }
 }

@@ -3,14 +3,19 @@ import type { Query } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../core/context';
 import { deleteDocuments } from '../../core/documents';
 import { deleteAttachedMedia } from '../../media/attachments';
+import { deleteMarkers } from '../markers';
 
 const CONCURRENT_DELETIONS = 20;
 
 /** The post is deleted last, so that an interrupted deletion can be repeated. */
 export async function deletePostData(context: ServerContext, postId: string): Promise<void> {
   const { db } = context;
+  const comments = db.collection('comments').where('postId', '==', postId);
+  const commentIds = (await comments.select().get()).docs.map(comment => comment.id);
+  await deleteMarkers(context, 'comment', commentIds);
   await Promise.all([
-    deleteDocuments(db.collection('comments').where('postId', '==', postId)),
+    deleteMarkers(context, 'post', [postId]),
+    deleteDocuments(comments),
     deleteDocuments(db.collection('likes').where('postId', '==', postId)),
     deleteAttachedMedia(context, `posts/${postId}`),
   ]);

@@ -2,12 +2,18 @@ import type { Channel } from '../../../../src/domain/community/channel';
 import type { Post, PostView } from '../../../../src/domain/community/post';
 import type { Target } from '../../../../src/domain/markers';
 import { toUserSummary } from '../../account/users';
-import type { OperationContext, ServerContext } from '../../core/context';
+import type { ServerContext } from '../../core/context';
 import { getMediaView, getMediaViews } from '../../media/views';
 import { findExistingIds, loadMarkers } from '../markers';
 import type { ViewerContext } from '../viewer';
 import { getLikeId } from './likes';
-import { canDeletePost, canEditPost, filterVisiblePosts, type VisiblePost } from './postAccess';
+import {
+  canDeletePost,
+  canEditPost,
+  canWriteIn,
+  filterVisiblePosts,
+  type VisiblePost,
+} from './postAccess';
 
 export function getPostTarget(post: Post): Target {
   return { targetType: 'post', targetId: post.id };
@@ -15,7 +21,7 @@ export function getPostTarget(post: Post): Target {
 
 /** Reads the caller's likes and saves of `posts`. */
 export async function createPostMapper(
-  context: OperationContext,
+  context: ViewerContext,
   posts: Post[],
 ): Promise<(post: VisiblePost) => Promise<PostView>> {
   const userId = context.user.id;
@@ -35,6 +41,7 @@ export async function createPostMapper(
     media: await getMediaViews(context, post.media),
     isLiked: likeIds.has(getLikeId(post.id, userId)),
     isSaved: isSaved(getPostTarget(post)),
+    canComment: canWriteIn(context, post),
     canEdit: canEditPost(post, userId),
     canDelete: canDeletePost(post, userId),
   });

@@ -1,0 +1,45 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { Api } from '../api/Api';
+import type { OperationInput, OperationName, OperationOutput } from '../domain/operations';
+import type { RootState } from './createStore';
+import { operationsApi, toTags, type Page } from './operationsApi';
+
+type CacheThunk<Result = void> = ThunkAction<Result, RootState, Api, UnknownAction>;
+type Item = { id: string };
+
+/** Lets a screen open with a result that a list already holds. The screen still refetches it. */
+export function setCachedResult<Name extends OperationName>(
+  operation: Name,
+  input: OperationInput<Name>,
+  value: OperationOutput<Name>,
+): CacheThunk<Promise<unknown>> {
+  return operationsApi.util.upsertQueryData('result', { operation, input }, value);
+}
+
+/** Assigns `changes` to the item with the same id in every cached result of `operations`. */
+export function updateCachedItem(operations: OperationName[], changes: Item): CacheThunk {
+  const { selectInvalidatedBy, updateQueryData } = operationsApi.util;
+
+  function updateItem(item: unknown): void {
+    if ((item as Item).id === changes.id) {
+      Object.assign(item as Item, changes);
+    }
+  }
+
+  function updatePages({ pages }: { pages: Page<unknown>[] }): void {
+    pages.forEach(page => page.items.forEach(updateItem));
+  }
+
+  return (dispatch, getState) => {
+    for (const { endpointName, originalArgs } of selectInvalidatedBy(
+      getState(),
+      toTags(operations),
+    )) {
+      dispatch(
+        endpointName === 'pages'
+          ? updateQueryData('pages', originalArgs, updatePages)
+          : updateQueryData('result', originalArgs, updateItem),
+      );
+    }
+  };
+}
