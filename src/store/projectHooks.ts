@@ -59,6 +59,17 @@ export function useSaveEdit(projectId: string): (...mutations: Mutation[]) => Pr
   );
 }
 
+/** Like `useSaveEdit`, for any number of independent mutations: the server may refuse one and apply the others. */
+export function useSaveEach(projectId: string): (mutations: Mutation[]) => Promise<void> {
+  const { editQueue } = useSession();
+  return async mutations => {
+    await editQueue.enqueueEdits(
+      projectId,
+      mutations.map(mutation => [mutation]),
+    );
+  };
+}
+
 /** Why Firestore cannot be reached, or undefined while it can. Listeners reconnect by themselves. */
 export function useConnectionError(): ErrorDetails | undefined {
   const isOnline = useIsOnline();

@@ -13,6 +13,8 @@ import { parseDocument } from '../core/documents';
 
 export type ProjectPermission = { action: 'read' | 'edit'; scope: PermissionScope };
 
+export const COUPLE_EDIT: ProjectPermission = { action: 'edit', scope: 'couple' };
+
 export async function getProject(
   { db }: ServerContext,
   projectId: string,

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { createId } from '../ids';
 import type { CollectionName, Entity, EntityInput } from '../project/collections';
-import type { Mutation } from './edit';
+import type { FieldChange, Mutation } from './edit';
 import { getFieldValue, listFieldValues } from './fieldPaths';
 
 export function buildCreate<Name extends CollectionName>(
@@ -21,10 +21,19 @@ export function buildUpdate<Name extends CollectionName>(
   original: Entity<Name>,
   patch: Partial<EntityInput<Name>>,
 ): Mutation {
-  const changes = listFieldValues(patch)
-    .filter(([path, value]) => !isEqual(getFieldValue(original, path), value))
-    .map(([path, value]) => ({ path, value, baseEditId: original.versions[path]?.editId ?? null }));
+  const changes = listChanges(original, patch).filter(
+    ({ path, value }) => !isEqual(getFieldValue(original, path), value),
+  );
   return { type: 'update', collection, id: original.id, changes };
+}
+
+/** Writes every field of `patch`, changed or not, so that they win or lose a conflict together. */
+export function buildOverwrite<Name extends CollectionName>(
+  collection: Name,
+  original: Entity<Name>,
+  patch: Partial<EntityInput<Name>>,
+): Mutation {
+  return { type: 'update', collection, id: original.id, changes: listChanges(original, patch) };
 }
 
 /** `mergedInto` names the entity that takes over the references to the deleted one. */
@@ -38,4 +47,12 @@ export function buildDelete(
 
 export function hasEffect(mutation: Mutation): boolean {
   return mutation.type !== 'update' || mutation.changes.length > 0;
+}
+
+function listChanges(original: Entity, patch: object): FieldChange[] {
+  return listFieldValues(patch).map(([path, value]) => ({
+    path,
+    value,
+    baseEditId: original.versions[path]?.editId ?? null,
+  }));
 }

@@ -1,7 +1,9 @@
+import { union } from 'es-toolkit';
 import type { Mutation } from '../edits/edit';
-import { buildDelete } from '../edits/mutations';
+import { buildDelete, buildUpdate } from '../edits/mutations';
 import type { ProjectDraft } from '../edits/ProjectDraft';
 import { AppError } from '../errors';
+import { checkPaymentItem, deleteItemPayments, detachDeletedVendor } from './budgetRules';
 import type { CollectionName, Entity } from './collections';
 import { checkGuestSeats, checkTableChange } from './seatingRules';
 
@@ -19,8 +21,11 @@ type EntityRule<Name extends CollectionName> = (
 
 const ENTITY_RULES: { [Name in CollectionName]?: EntityRule<Name>[] } = {
   ceremonies: [checkCeremonyDeletion],
-  guests: [checkGuestSeats],
+  guests: [checkGuestSeats, transferLinkHashes],
   tables: [checkTableChange],
+  budgetItems: [deleteItemPayments],
+  payments: [checkPaymentItem],
+  vendors: [detachDeletedVendor],
 };
 
 export function checkEntityRules<Name extends CollectionName>(
@@ -45,4 +50,19 @@ function checkCeremonyDeletion(
   return draft
     .findEntities('tables', 'ceremonyId', before.id)
     .map(table => buildDelete('tables', table.id));
+}
+
+/** The personal links of a merged guest identify the guest that they were merged into. */
+function transferLinkHashes(
+  { before, after }: EntityChange<'guests'>,
+  draft: ProjectDraft,
+): Mutation[] {
+  const survivor = before && !after && draft.resolveEntity('guests', before.id);
+  return survivor
+    ? [
+        buildUpdate('guests', survivor, {
+          linkHashes: union(survivor.linkHashes, before.linkHashes),
+        }),
+      ]
+    : [];
 }

@@ -13,7 +13,7 @@ export const MAX_OWNED_PROJECTS = 20;
 export const projectIdInputSchema = z.object({ projectId: idSchema });
 export const newProjectSchema = projectFieldsSchema.omit({ photoAudience: true });
 
-const changedRecordsSchema = z.array(
+export const changedRecordsSchema = z.array(
   z.object({ collection: collectionNameSchema, record: z.record(z.string(), z.unknown()) }),
 );
 

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { Mutation } from '../edits/edit';
-import { buildUpdate } from '../edits/mutations';
+import { buildOverwrite, buildUpdate } from '../edits/mutations';
 import type { ProjectDraft } from '../edits/ProjectDraft';
 import { AppError } from '../errors';
 import type { Guest, Table } from './collections';
@@ -19,22 +19,24 @@ export function checkGuestSeats(
     if (!attendance.tableId) {
       return [];
     }
-    const table = draft.getEntity('tables', attendance.tableId);
-    if (table?.ceremonyId !== ceremonyId) {
-      throw new AppError('itemDeleted');
-    }
     const previous = before?.attendance[ceremonyId];
     if (attendance.tableId !== previous?.tableId) {
+      const table = draft.getEntity('tables', attendance.tableId);
+      if (table?.ceremonyId !== ceremonyId) {
+        throw new AppError('itemDeleted');
+      }
       assertSeatAllowed(draft, table, attendance);
       return [
         buildUpdate('guests', after, { attendance: { [ceremonyId]: { wasUnseated: false } } }),
       ];
     }
     if (!needsSeats(attendance)) {
-      return [buildUnseat(after, ceremonyId, { wasUnseated: false })];
+      return [buildUnseat(after, ceremonyId)];
     }
-    const hasOutgrownTable =
-      attendance.headcount > previous.headcount && countSeatedPeople(draft, table) > table.capacity;
+    // The table is read only for a grown party, so that other edits do not lock it.
+    const table =
+      attendance.headcount > previous.headcount && draft.getEntity('tables', attendance.tableId);
+    const hasOutgrownTable = table && countSeatedPeople(draft, table) > table.capacity;
     return hasOutgrownTable ? [buildUnseat(after, ceremonyId, { wasUnseated: true })] : [];
   });
 }
@@ -45,9 +47,7 @@ export function checkTableChange(
 ): Mutation[] {
   if (!after) {
     return before
-      ? findSeatedGuests(draft, before).map(guest =>
-          buildUnseat(guest, before.ceremonyId, { wasUnseated: false }),
-        )
+      ? findSeatedGuests(draft, before).map(guest => buildUnseat(guest, before.ceremonyId))
       : [];
   }
   if (!draft.getEntity('ceremonies', after.ceremonyId)) {
@@ -66,6 +66,26 @@ export function checkTableChange(
 
 export function needsSeats(attendance: Attendance): boolean {
   return attendance.isInvited && attendance.rsvp !== 'no';
+}
+
+export function buildSeat(
+  guest: Guest,
+  table: Table,
+  { isAutoSeated }: Pick<Attendance, 'isAutoSeated'> = { isAutoSeated: false },
+): Mutation {
+  return buildOverwrite('guests', guest, {
+    attendance: { [table.ceremonyId]: { tableId: table.id, isAutoSeated } },
+  });
+}
+
+export function buildUnseat(
+  guest: Guest,
+  ceremonyId: string,
+  { wasUnseated }: Pick<Attendance, 'wasUnseated'> = { wasUnseated: false },
+): Mutation {
+  return buildOverwrite('guests', guest, {
+    attendance: { [ceremonyId]: { tableId: null, isAutoSeated: false, wasUnseated } },
+  });
 }
 
 function assertSeatAllowed(draft: ProjectDraft, table: Table, attendance: Attendance): void {
@@ -92,14 +112,4 @@ function countSeatedPeople(draft: ProjectDraft, table: Table): number {
     findSeatedGuests(draft, table),
     guest => guest.attendance[table.ceremonyId]?.headcount ?? 0,
   );
-}
-
-function buildUnseat(
-  guest: Guest,
-  ceremonyId: string,
-  { wasUnseated }: Pick<Attendance, 'wasUnseated'>,
-): Mutation {
-  return buildUpdate('guests', guest, {
-    attendance: { [ceremonyId]: { tableId: null, isAutoSeated: false, wasUnseated } },
-  });
 }

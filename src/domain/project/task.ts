@@ -10,3 +10,5 @@ export const taskFieldsSchema = z.object({
   dueDate: dateSchema.nullable().default(null),
   assigneeId: idSchema.nullable().default(null),
 });
+
+export type TaskStatus = z.infer<typeof taskStatusSchema>;

@@ -1,0 +1,89 @@
+import { compact, isEqual } from 'es-toolkit';
+import { LIMITS } from '../../limits';
+import type { Side } from '../../project/project';
+import { parseSide, parseTitleSide } from './cells';
+import type { MappedSheet } from './columns';
+import { readRow, type ImportedGuest, type RowContent } from './readRow';
+
+export type SkipReason = 'totalRow' | 'titleRow' | 'missingName' | 'nameTooLong' | 'noteTooLong';
+
+export type ImportRow = RowContent & {
+  id: string;
+  sheetName: string;
+  /** As the spreadsheet shows it, from 1. */
+  rowNumber: number;
+  /** All cells, to show a row that has no usable name. */
+  text: string;
+  /** Null for a row that can be imported. */
+  skipReason: SkipReason | null;
+};
+
+/** Matched with accents, because "Tống Công" and "Công" are names. */
+const TOTAL_PATTERN =
+  /^((tổng|cộng)(\s+(cộng|số|khách|mời|người|nhà|trai|gái))*|tong( cong| so)?|(grand |sub)?total)[\s:\d]*(người|khách)?$/i;
+const TITLE_PATTERN = /^(danh sách|danh sach|guest list)/i;
+/** The numbering of a section heading, such as "II." or "A)". */
+const SECTION_NUMBER_PATTERN = /^([IVX]+|[A-Z]|\d+)([.)/]\s*|$)/;
+
+/** `defaultSide` applies where no cell, section heading, title or sheet name gives a side. */
+export function readGuestList(sheets: MappedSheet[], defaultSide: Side = 'both'): ImportRow[] {
+  return sheets.flatMap((sheet, sheetIndex) => readSheet(sheet, sheetIndex, defaultSide));
+}
+
+function readSheet(
+  { name, rows, headerIndex, columns }: MappedSheet,
+  sheetIndex: number,
+  defaultSide: Side,
+): ImportRow[] {
+  const titleRows = rows.slice(0, Math.max(0, headerIndex));
+  let side = parseTitleSide(name) ?? parseTitleSide(titleRows.flat().join(' ')) ?? defaultSide;
+  const importRows: ImportRow[] = [];
+
+  for (const [rowIndex, cells] of rows.entries()) {
+    const sectionSide = parseSectionSide(cells);
+    const hasContent = cells.some(
+      (cell, index) => cell !== '' && (columns[index]?.field !== 'ignored' || /\p{L}/u.test(cell)),
+    );
+    if (sectionSide) {
+      side = sectionSide;
+    } else if (rowIndex > headerIndex && hasContent && !isEqual(cells, rows[headerIndex])) {
+      const content = readRow(cells, columns, side);
+      importRows.push({
+        ...content,
+        id: `${sheetIndex}/${rowIndex}`,
+        sheetName: name,
+        rowNumber: rowIndex + 1,
+        text: compact(cells).join(' · '),
+        skipReason: getSkipReason(content.guest, cells),
+      });
+    }
+  }
+  return importRows;
+}
+
+/** Reads a row that holds only a heading such as "II. NHÀ GÁI". One word, such as "Chung", may be a name. */
+function parseSectionSide(cells: string[]): Side | null {
+  const [heading = '', ...otherCells] = compact(
+    cells.map(cell => cell.replace(SECTION_NUMBER_PATTERN, '')),
+  );
+  return otherCells.length === 0 && /^(nhà|nha|bên|khách|họ nhà|cả|hai)\s/i.test(heading)
+    ? parseSide(heading)
+    : null;
+}
+
+function getSkipReason({ name, note, phone }: ImportedGuest, cells: string[]): SkipReason | null {
+  const labels = [name, compact(cells)[0] ?? ''];
+  if (!phone && labels.some(label => TOTAL_PATTERN.test(label))) {
+    return 'totalRow';
+  }
+  if (!phone && labels.some(label => TITLE_PATTERN.test(label))) {
+    return 'titleRow';
+  }
+  if (name === '') {
+    return 'missingName';
+  }
+  if (name.length > LIMITS.nameLength) {
+    return 'nameTooLong';
+  }
+  return note.length > LIMITS.noteLength ? 'noteTooLong' : null;
+}

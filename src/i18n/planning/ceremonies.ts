@@ -1,0 +1,32 @@
+export const ceremonyType = {
+  engagement: { vi: 'Lễ hỏi', en: 'Engagement' },
+  procession: { vi: 'Rước dâu', en: 'Procession' },
+  reception: { vi: 'Tiệc cưới', en: 'Reception' },
+  other: { vi: 'Lễ khác', en: 'Other' },
+};
+
+export const ceremonies = {
+  title: { vi: 'Nghi lễ', en: 'Ceremonies' },
+  add: { vi: 'Thêm buổi lễ', en: 'Add ceremony' },
+  edit: { vi: 'Sửa buổi lễ', en: 'Edit ceremony' },
+  delete: { vi: 'Xóa buổi lễ', en: 'Delete ceremony' },
+  deleteMessage: {
+    vi: 'Bàn tiệc và câu trả lời của khách cho buổi lễ này cũng bị xóa.',
+    en: 'Its tables and the guests’ replies to it are deleted too.',
+  },
+  titleField: { vi: 'Tên buổi lễ', en: 'Title' },
+  type: { vi: 'Loại lễ', en: 'Type' },
+  hostSide: { vi: 'Bên tổ chức', en: 'Hosted by' },
+  date: { vi: 'Ngày', en: 'Date' },
+  time: { vi: 'Giờ bắt đầu', en: 'Start time' },
+  timeHint: { vi: 'Theo giờ Việt Nam.', en: 'In Vietnam time.' },
+  welcomeTime: { vi: 'Giờ đón khách', en: 'Welcome time' },
+  welcomeAt: { vi: 'Đón khách lúc {{time}}', en: 'Guests are welcomed at {{time}}' },
+  venueName: { vi: 'Địa điểm', en: 'Venue' },
+  venuePlaceholder: { vi: 'Tư gia nhà gái, tên nhà hàng…', en: 'The bride’s home, a restaurant…' },
+  venueAddress: { vi: 'Địa chỉ', en: 'Address' },
+  attendance: {
+    vi: '{{yesCount}}/{{invitedCount}} người nhận lời',
+    en: '{{yesCount}} of {{invitedCount}} accepted',
+  },
+};
