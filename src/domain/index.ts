@@ -1,3 +1,4 @@
+export { vietQrPayload } from './invitation/vietQr';
 export { toLunarDate } from './lunar';
 export { parseVnd } from './money';
 export { compareNames, matchesName } from './names';

@@ -1,7 +1,7 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { SUBCOLLECTION_NAMES } from '../../../src/domain/project/collections';
 import type { ServerContext } from '../core/context';
-import { deleteDocuments, parseDocuments } from '../core/documents';
+import { deleteDocuments, parseDocuments, updateDocuments } from '../core/documents';
 import type { AreaHooks } from '../core/serverArea';
 import { getInvitationCollection, invitationRecordSchema } from './invitationRecords';
 
@@ -51,21 +51,15 @@ function deleteExpiredInvitations(context: ServerContext): Promise<void> {
 }
 
 /** Covers every project, also those that the user has left. The entities stay, since they are the couple's. */
-async function clearUserReferences(
+function clearUserReferences(
   { db }: ServerContext,
   collection: string,
   field: string,
   userId: string,
 ): Promise<void> {
-  const snapshot = await db.collectionGroup(collection).where(field, '==', userId).select().get();
-  const update = {
+  return updateDocuments(db.collectionGroup(collection).where(field, '==', userId), {
     [field]: null,
     revision: FieldValue.increment(1),
     updatedAt: FieldValue.serverTimestamp(),
-  };
-  const writer = db.bulkWriter();
-  await Promise.all([
-    ...snapshot.docs.map(({ ref }) => writer.update(ref, update)),
-    writer.close(),
-  ]);
+  });
 }

@@ -1,4 +1,4 @@
-import { mapValues, omit } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { applyMutations } from '../../../src/domain/edits/applyMutations';
 import { buildUpdate } from '../../../src/domain/edits/mutations';
@@ -29,7 +29,6 @@ export const updateMember: Handler<'projectMember.update'> = (
       ...project.members,
       [userId]: { ...member, ...access },
     });
-    return {};
   });
 
 /** A member leaves by removing themself. */
@@ -45,11 +44,11 @@ export const removeMember: Handler<'projectMember.remove'> = (context, { project
     if (!isLeaving && !canManageMember(project, context.user.id, userId)) {
       throw new AppError('forbidden');
     }
-    const members = mapValues(omit(project.members, [userId]), member =>
+    const { [userId]: _removedMember, ...otherMembers } = project.members;
+    const members = mapValues(otherMembers, member =>
       member.invitedBy === userId ? { ...member, invitedBy: null } : member,
     );
     await setMembers(context, transaction, project, members);
-    return {};
   });
 
 /** Replaces the members of `project`, and unassigns the tasks of those who are no longer among them. */

@@ -86,5 +86,4 @@ export const declineInvitation: Handler<'memberInvitation.decline'> = async (
   if (snapshot.get('inviteeId') === context.user.id) {
     await snapshot.ref.delete();
   }
-  return {};
 };

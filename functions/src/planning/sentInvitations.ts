@@ -10,6 +10,7 @@ import {
 } from '../../../src/domain/planning/membership';
 import type { Project } from '../../../src/domain/project/collections';
 import { findUserByUsername } from '../account/users';
+import { getRelation } from '../community/relations';
 import type { OperationContext } from '../core/context';
 import { parseDocuments } from '../core/documents';
 import { consumeRateLimit } from '../core/rateLimit';
@@ -34,7 +35,10 @@ export const sendInvitation: Handler<'memberInvitation.send'> = async (
 ) => {
   const project = await authorizeInvitation(context, invitation);
   const invitee = await findUserByUsername(context, username);
-  if (invitee?.status !== 'active') {
+  if (
+    invitee?.status !== 'active' ||
+    (await getRelation(context, context.user.id, invitee.id)).isBlocked
+  ) {
     throw new AppError('inviteeNotFound', { username });
   }
   if (project.members[invitee.id]) {
@@ -50,7 +54,6 @@ export const sendInvitation: Handler<'memberInvitation.send'> = async (
       subject: project.title,
     });
   }
-  return {};
 };
 
 export const createInvitationLink: Handler<'memberInvitation.createLink'> = async (
@@ -63,7 +66,6 @@ export const createInvitationLink: Handler<'memberInvitation.createLink'> = asyn
     throw new AppError('forbidden');
   }
   await storeInvitation(context, invitation, null);
-  return {};
 };
 
 export const revokeInvitation: Handler<'memberInvitation.revoke'> = async (
@@ -75,7 +77,6 @@ export const revokeInvitation: Handler<'memberInvitation.revoke'> = async (
   if (snapshot.get('projectId') === projectId) {
     await snapshot.ref.delete();
   }
-  return {};
 };
 
 export const listSentInvitations: Handler<'memberInvitation.listSent'> = async (

@@ -7,6 +7,8 @@ import {
   type EntityRecord,
 } from '../../../src/domain/project/collections';
 
+export type EntityCounts = Partial<Record<CollectionName, number>>;
+
 /**
  * Lets the synchronous rules of `src/domain` read from a Firestore transaction.
  * A read that is not loaded yet returns nothing and is recorded; `loadPendingReads` fetches it.
@@ -22,6 +24,7 @@ export class TransactionReader implements ProjectReader {
     private readonly db: Firestore,
     private readonly transaction: Transaction,
     private readonly projectId: string,
+    private readonly knownCounts: EntityCounts,
   ) {}
 
   getRecord(collection: CollectionName, id: string): EntityRecord | undefined {
@@ -53,7 +56,8 @@ export class TransactionReader implements ProjectReader {
   }
 
   countEntities(collection: CollectionName): number {
-    if (!this.counts.has(collection) && collection !== 'projects') {
+    const count = this.knownCounts[collection] ?? this.counts.get(collection);
+    if (count === undefined && collection !== 'projects') {
       // Counted outside the transaction, which would otherwise lock the whole collection.
       this.pendingQueries.set(collection, async () => {
         const snapshot = await this.getCollection(collection)
@@ -63,7 +67,7 @@ export class TransactionReader implements ProjectReader {
         this.counts.set(collection, snapshot.data().count);
       });
     }
-    return this.counts.get(collection) ?? 0;
+    return count ?? 0;
   }
 
   hasPendingReads(): boolean {

@@ -4,7 +4,7 @@ import { ProjectDraft, type ChangedRecord } from '../../../src/domain/edits/Proj
 import { createId } from '../../../src/domain/ids';
 import { getCollectionPath } from '../../../src/domain/project/collections';
 import type { ServerContext } from '../core/context';
-import { TransactionReader } from './TransactionReader';
+import { TransactionReader, type EntityCounts } from './TransactionReader';
 
 type ChangeOutcome<Result> = { result: Result; records: ChangedRecord[] };
 
@@ -12,15 +12,17 @@ type ChangeOutcome<Result> = { result: Result; records: ChangedRecord[] };
  * The only way to write a project's synced data. `applyChange` reads and writes a draft, normally
  * through `applyMutations`. It must have no side effects, because it runs again whenever it read
  * something that was not loaded. The caller's own transaction reads must come before this call.
+ * `knownCounts` replaces the count queries with which a creation checks a collection's limit.
  */
 export async function changeProject<Result>(
   { db }: ServerContext,
   transaction: Transaction,
   projectId: string,
   applyChange: (draft: ProjectDraft) => Result,
+  knownCounts: EntityCounts = {},
 ): Promise<ChangeOutcome<Result>> {
   const outcome = await runUntilLoaded(
-    new TransactionReader(db, transaction, projectId),
+    new TransactionReader(db, transaction, projectId, knownCounts),
     applyChange,
   );
   for (const { collection, record } of outcome.records) {

@@ -2,7 +2,14 @@ import { difference, groupBy, minBy, partition, sumBy, uniq } from 'es-toolkit';
 import type { Mutation } from '../edits/edit';
 import { sideSchema, type Side } from '../project/project';
 import { buildSeat } from '../project/seatingRules';
-import { countFreeSeats, countPeople, type Party, type TablePlan } from './seatingPlan';
+import {
+  countFreeSeats,
+  countPeople,
+  getGroupKey,
+  seatsGroupOf,
+  type Party,
+  type TablePlan,
+} from './seatingPlan';
 
 export type SeatingProposal = {
   /** The tables that gain parties. A proposed party still has a null `tableId`. */
@@ -129,9 +136,7 @@ function selectBestFit(parties: Party[], seatCount: number): Party[] {
 
 function findGroupTables([member]: Party[], { sideTables }: TablePool): TablePlan[] {
   return sideTables.filter(
-    plan =>
-      countFreeSeats(plan) > 0 &&
-      plan.parties.some(party => member && getGroupKey(party) === getGroupKey(member)),
+    plan => member && countFreeSeats(plan) > 0 && seatsGroupOf(plan, member),
   );
 }
 
@@ -143,10 +148,6 @@ function reserveTable(emptyTable: TablePlan, pool: TablePool): TablePlan {
   pool.emptyTables.splice(pool.emptyTables.indexOf(emptyTable), 1);
   pool.sideTables.push(emptyTable);
   return emptyTable;
-}
-
-function getGroupKey({ guest }: Party): string {
-  return `${guest.side}/${guest.group.toLowerCase()}`;
 }
 
 /** A table at which the family has mixed the sides takes only guests of both. */

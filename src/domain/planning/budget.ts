@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import { compareKeys } from '../names';
-import type { BudgetItem, Payment } from '../project/collections';
+import { compareKeys, foldText } from '../names';
+import type { BudgetItem, Payment, Vendor } from '../project/collections';
 
 export type BudgetTotals = {
   estimated: number;
@@ -46,10 +46,6 @@ export function isPaid(payment: Payment): boolean {
   return payment.paidDate !== null;
 }
 
-export function isPaymentOverdue(payment: Payment, today: string): boolean {
-  return !isPaid(payment) && payment.dueDate < today;
-}
-
 /** Unpaid before paid, each by due date. */
 export function sortPayments(payments: readonly Payment[]): Payment[] {
   return [...payments].sort(
@@ -58,4 +54,8 @@ export function sortPayments(payments: readonly Payment[]): Payment[] {
       compareKeys(a.dueDate, b.dueDate) ||
       compareKeys(a.id, b.id),
   );
+}
+
+export function sortVendors(vendors: readonly Vendor[]): Vendor[] {
+  return [...vendors].sort((a, b) => compareKeys(foldText(a.name), foldText(b.name)));
 }

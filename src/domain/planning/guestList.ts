@@ -1,4 +1,5 @@
 import { compact, uniq } from 'es-toolkit';
+import { getAddressedName } from '../invitation/invitation';
 import { compareKeys, foldText, toSearchWords } from '../names';
 import type { Ceremony, Guest } from '../project/collections';
 import { getAttendance, type Attendance, type Rsvp } from '../project/guest';
@@ -103,6 +104,15 @@ export function listGuestCeremonies(ceremonies: Ceremony[], guests: readonly Gue
   return guestCeremonies.length > 0 ? guestCeremonies : ceremonies;
 }
 
+/** The ceremony that a screen opens with: the reception on the wedding day, if there is one. */
+export function getMainCeremony(
+  ceremonies: readonly Ceremony[],
+  weddingDate: string,
+): Ceremony | undefined {
+  const receptions = ceremonies.filter(({ type }) => type === 'reception');
+  return receptions.find(({ date }) => date === weddingDate) ?? receptions[0] ?? ceremonies[0];
+}
+
 /** The other guests with the same phone, or the same name when accents and the form of address are ignored. */
 export function findNamesakes(guest: Guest, guests: readonly Guest[]): Guest[] {
   const nameKeys = listNameKeys(guest);
@@ -114,10 +124,6 @@ export function findNamesakes(guest: Guest, guests: readonly Guest[]): Guest[] {
   );
 }
 
-export function getGuestTitle({ salutation, name }: Pick<Guest, 'salutation' | 'name'>): string {
-  return `${salutation} ${name}`.trim();
-}
-
 function listNameKeys(guest: Guest): string[] {
-  return uniq([guest.name, getGuestTitle(guest)]).map(name => toSearchWords(name).join(' '));
+  return uniq([guest.name, getAddressedName(guest)]).map(name => toSearchWords(name).join(' '));
 }

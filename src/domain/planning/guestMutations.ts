@@ -1,11 +1,56 @@
 import { compact, mapValues, pick, uniq } from 'es-toolkit';
+import { z } from 'zod';
 import type { Mutation } from '../edits/edit';
 import { buildCreate, buildDelete, buildUpdate } from '../edits/mutations';
 import { AppError } from '../errors';
 import { LIMITS } from '../limits';
 import { formatPhone } from '../phones';
 import type { Guest } from '../project/collections';
-import { getAttendance, type Attendance } from '../project/guest';
+import { getAttendance, headcountSchema, rsvpSchema, type Attendance } from '../project/guest';
+import { sideSchema } from '../project/project';
+import { idSchema, nameSchema, optionalNameSchema } from '../schemas';
+
+export const BULK_ACTIONS = ['reply', 'invite', 'uninvite', 'side', 'group'] as const;
+
+/** Each bulk action reads only the values that it needs. */
+export const bulkValuesSchema = z.object({
+  ceremonyId: idSchema,
+  rsvp: rsvpSchema,
+  side: sideSchema,
+  group: optionalNameSchema,
+});
+export const partySplitSchema = z.object({ name: nameSchema, headcount: headcountSchema });
+
+export type BulkAction = (typeof BULK_ACTIONS)[number];
+export type BulkValues = z.infer<typeof bulkValuesSchema>;
+export type PartySplit = z.infer<typeof partySplitSchema>;
+
+export function buildBulkUpdate(
+  guests: readonly Guest[],
+  action: BulkAction,
+  { ceremonyId, rsvp, side, group }: BulkValues,
+): Mutation[] {
+  const invitedGuests = guests.filter(guest => getAttendance(guest, ceremonyId));
+  switch (action) {
+    case 'reply':
+      return invitedGuests.map(guest => buildAttendanceUpdate(guest, ceremonyId, { rsvp }));
+    case 'invite':
+      return guests.map(guest =>
+        buildAttendanceUpdate(guest, ceremonyId, {
+          isInvited: true,
+          headcount: getKnownHeadcount(guest, ceremonyId),
+        }),
+      );
+    case 'uninvite':
+      return invitedGuests.map(guest =>
+        buildAttendanceUpdate(guest, ceremonyId, { isInvited: false }),
+      );
+    case 'side':
+      return guests.map(guest => buildUpdate('guests', guest, { side }));
+    case 'group':
+      return guests.map(guest => buildUpdate('guests', guest, { group }));
+  }
+}
 
 export function buildAttendanceUpdate(
   guest: Guest,
@@ -45,7 +90,7 @@ export function buildMerge(survivor: Guest, duplicate: Guest): Mutation[] {
 export function buildSplit(
   guest: Guest,
   ceremonyId: string,
-  { name, headcount }: { name: string; headcount: number },
+  { name, headcount }: PartySplit,
 ): Mutation[] {
   const attendance = getAttendance(guest, ceremonyId);
   if (!attendance || headcount >= attendance.headcount) {
@@ -80,4 +125,12 @@ function getAttendancePatch(
   return !survivor.tableId && fitsDuplicateSeats
     ? { ...reply, ...pick(duplicate, ['tableId', 'isAutoSeated']) }
     : reply;
+}
+
+/** A party that is new to a ceremony has the size that it has at its other ceremonies. */
+function getKnownHeadcount({ attendance }: Guest, ceremonyId: string): number {
+  return (
+    attendance[ceremonyId]?.headcount ??
+    Math.max(1, ...Object.values(attendance).map(({ headcount }) => headcount))
+  );
 }

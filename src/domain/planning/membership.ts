@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { AppError } from '../errors';
 import { LIMITS } from '../limits';
+import { compareNames } from '../names';
 import type { Project } from '../project/collections';
 import { isCouple } from '../project/permissions';
-import { roleSchema } from '../project/project';
+import { roleSchema, type Member } from '../project/project';
 import { dateSchema, idSchema, timestampSchema } from '../schemas';
 
 export const MEMBER_INVITATION_DAYS = 7;
@@ -30,6 +31,14 @@ export type MemberInvitation = z.infer<typeof memberInvitationSchema>;
 
 export function getJoinPath(invitationId: string): string {
   return `/join/${invitationId}`;
+}
+
+/** Ordered by role, then by given name. */
+export function listMembers({ members }: Project): (Member & { id: string })[] {
+  const getRoleRank = ({ role }: Member): number => roleSchema.options.indexOf(role);
+  return Object.entries(members)
+    .map(([id, member]) => ({ ...member, id }))
+    .sort((a, b) => getRoleRank(a) - getRoleRank(b) || compareNames(a.displayName, b.displayName));
 }
 
 /** The roles that `granterId` may give to `targetId`. Only the owner names the partner, and there is one. */

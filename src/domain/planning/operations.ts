@@ -38,26 +38,26 @@ export const planningOperations = {
   },
   'projectMember.update': {
     input: memberInputSchema.extend(accessSchema.shape),
-    output: emptySchema,
+    output: z.void(),
   },
   'projectMember.remove': {
     input: memberInputSchema,
-    output: emptySchema,
+    output: z.void(),
     invalidates: ['memberInvitation'],
   },
   'memberInvitation.send': {
     input: newInvitationSchema.extend({ username: usernameSchema }),
-    output: emptySchema,
+    output: z.void(),
     invalidates: ['memberInvitation'],
   },
   'memberInvitation.createLink': {
     input: newInvitationSchema,
-    output: emptySchema,
+    output: z.void(),
     invalidates: ['memberInvitation'],
   },
   'memberInvitation.revoke': {
     input: projectIdInputSchema.extend(invitationIdInputSchema.shape),
-    output: emptySchema,
+    output: z.void(),
     invalidates: ['memberInvitation'],
   },
   'memberInvitation.listSent': {
@@ -76,7 +76,7 @@ export const planningOperations = {
   },
   'memberInvitation.decline': {
     input: invitationIdInputSchema,
-    output: emptySchema,
+    output: z.void(),
     invalidates: ['memberInvitation.listReceived'],
   },
   'spreadsheet.read': {

@@ -1,4 +1,4 @@
-import { countBy, groupBy, maxBy, sumBy } from 'es-toolkit';
+import { countBy, groupBy, maxBy, sumBy, uniq } from 'es-toolkit';
 import { compareKeys, foldText } from '../names';
 import type { Guest, Table } from '../project/collections';
 import type { Attendance } from '../project/guest';
@@ -39,6 +39,12 @@ export function countPeople(parties: readonly Party[]): number {
   return sumBy(parties, party => party.headcount);
 }
 
+export function countUnseatedPeople(guests: readonly Guest[], ceremonyId: string): number {
+  return sumBy(guests, ({ attendance: { [ceremonyId]: attendance } }) =>
+    attendance && needsSeats(attendance) && !attendance.tableId ? attendance.headcount : 0,
+  );
+}
+
 export function countFreeSeats({ table, seatedCount }: TablePlan): number {
   return table.capacity - seatedCount;
 }
@@ -57,6 +63,34 @@ export function getCommonCapacity(tables: readonly TablePlan[]): number {
 
 export function getNextTableNumber(tables: readonly TablePlan[]): number {
   return Math.max(0, ...tables.map(({ table }) => Number(/\d{1,6}$/.exec(table.label) ?? 0))) + 1;
+}
+
+/** What the numbered tables are called, such as "Mâm". */
+export function getLabelPrefix(tables: readonly TablePlan[]): string | undefined {
+  return tables
+    .map(({ table }) => /^(.+) \d+$/.exec(table.label)?.[1])
+    .find(prefix => prefix !== undefined);
+}
+
+/** Orders tables for a party: its own, those with room and its group, others with room, and the rest. */
+export function rankTables(tables: readonly TablePlan[], party: Party): TablePlan[] {
+  const tablesWithRoom = tables.filter(plan => countFreeSeats(plan) >= party.headcount);
+  return uniq([
+    ...tables.filter(({ id }) => id === party.tableId),
+    ...tablesWithRoom.filter(plan => seatsGroupOf(plan, party)),
+    ...tablesWithRoom,
+    ...tables,
+  ]);
+}
+
+export function seatsGroupOf({ parties }: TablePlan, party: Party): boolean {
+  const groupKey = getGroupKey(party);
+  return parties.some(other => getGroupKey(other) === groupKey);
+}
+
+/** Each side has groups of its own, although both may call one "Họ nội". */
+export function getGroupKey({ guest }: Party): string {
+  return `${guest.side}/${guest.group.toLowerCase()}`;
 }
 
 /** Compares the numbers in labels by value, so that "Bàn 2" precedes "Bàn 10". */

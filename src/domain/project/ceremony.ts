@@ -23,6 +23,18 @@ export const ceremonyFieldsSchema = z.object({
   venueAddress: createTextSchema(LIMITS.addressLength).default(''),
 });
 
+type CeremonyPreset = Pick<z.infer<typeof ceremonyFieldsSchema>, 'type' | 'hostSide'>;
+
+/** The customary ceremonies by title. The titles are proper names and are not translated. */
+export const CEREMONY_PRESETS: Record<string, CeremonyPreset> = {
+  'Dạm ngõ': { type: 'engagement', hostSide: 'bride' },
+  'Ăn hỏi': { type: 'engagement', hostSide: 'bride' },
+  'Vu quy': { type: 'reception', hostSide: 'bride' },
+  'Rước dâu': { type: 'procession', hostSide: 'groom' },
+  'Thành hôn': { type: 'reception', hostSide: 'groom' },
+  'Báo hỷ': { type: 'reception', hostSide: 'both' },
+};
+
 type Scheduled = { date: string; time: string };
 
 export function sortCeremonies<Item extends Scheduled>(ceremonies: readonly Item[]): Item[] {

@@ -57,6 +57,8 @@ export const payments = {
   paidDate: { vi: 'Ngày đã trả', en: 'Paid on' },
   paidDateHint: { vi: 'Chưa trả thì để trống.', en: 'Leave it empty until it is paid.' },
   paidOn: { vi: 'Đã trả {{date}}', en: 'Paid {{date}}' },
+  category: { vi: 'Hạng mục', en: 'Category' },
+  markUnpaid: { vi: 'Chưa trả: {{title}}', en: 'Not paid: {{title}}' },
   markPaid: { vi: 'Đã trả: {{title}}', en: 'Paid: {{title}}' },
   emptyTitle: { vi: 'Chưa có đợt trả nào', en: 'No payments yet' },
   emptyMessage: {
@@ -75,6 +77,7 @@ export const projectVendors = {
   contactPlaceholder: { vi: 'Số điện thoại, Zalo hoặc email', en: 'Phone, Zalo or email' },
   quotedPrice: { vi: 'Giá đã báo', en: 'Quoted price' },
   quoted: { vi: 'Báo giá {{amount}}', en: 'Quoted {{amount}}' },
+  noQuote: { vi: 'Chưa có báo giá', en: 'No quote yet' },
   onApp: { vi: 'Có trên Hai Họ', en: 'On Hai Họ' },
   emptyTitle: { vi: 'Chưa có nhà cung cấp', en: 'No vendors yet' },
   emptyMessage: {

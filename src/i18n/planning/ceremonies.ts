@@ -24,6 +24,7 @@ export const ceremonies = {
   welcomeAt: { vi: 'Đón khách lúc {{time}}', en: 'Guests are welcomed at {{time}}' },
   venueName: { vi: 'Địa điểm', en: 'Venue' },
   venuePlaceholder: { vi: 'Tư gia nhà gái, tên nhà hàng…', en: 'The bride’s home, a restaurant…' },
+  noVenue: { vi: 'Chưa có tên địa điểm', en: 'No venue name yet' },
   venueAddress: { vi: 'Địa chỉ', en: 'Address' },
   attendance: {
     vi: '{{yesCount}}/{{invitedCount}} người nhận lời',

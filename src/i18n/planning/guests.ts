@@ -48,11 +48,16 @@ export const guests = {
   noGroup: { vi: 'Chưa có nhóm', en: 'No group' },
   rowCount: { vi: '{{count}} khách', en: '{{count}} guests', enOne: '1 guest' },
   menu: { vi: 'Nhập, xuất và chọn nhiều', en: 'Import, export and select' },
+  sendInvitations: { vi: 'Gửi thiệp', en: 'Send invitations' },
   export: { vi: 'Xuất tệp Excel', en: 'Export to Excel' },
   exportFileName: { vi: 'khach-moi', en: 'guests' },
   notInvited: { vi: 'Chưa mời', en: 'Not invited' },
   inviteTo: { vi: 'Mời dự {{title}}', en: 'Invite to {{title}}' },
-  salutationPlaceholder: { vi: 'Bác, Cô chú, Anh chị…', en: 'Bác, Cô chú, Anh chị…' },
+  noCeremony: {
+    vi: 'Khách này chưa được mời dự buổi lễ nào.',
+    en: 'This guest is not invited to any ceremony.',
+  },
+  showRows: { vi: 'Xem {{count}} khách', en: 'Show {{count}} guests', enOne: 'Show 1 guest' },
   groupPlaceholder: { vi: 'Họ nội, Đồng nghiệp…', en: 'Relatives, Colleagues…' },
   call: { vi: 'Gọi {{phone}}', en: 'Call {{phone}}' },
   personalInvitation: {

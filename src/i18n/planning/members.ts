@@ -71,6 +71,7 @@ export const projectMembers = {
   },
   joinTitle: { vi: 'Lời mời cùng lo cưới', en: 'Project invitation' },
   invitedBy: { vi: '{{name}} mời bạn cùng lo đám cưới', en: '{{name}} invited you to help plan' },
+  viewProjects: { vi: 'Xem các đám cưới của bạn', en: 'View your weddings' },
   unavailableTitle: { vi: 'Lời mời không còn hiệu lực', en: 'This invitation has ended' },
 };
 

@@ -1,6 +1,14 @@
 export const seating = {
   title: { vi: 'Xếp bàn', en: 'Seating' },
   table: { vi: 'Bàn', en: 'Table' },
+  tray: { vi: 'Mâm', en: 'Tray' },
+  assignTable: { vi: 'Chọn bàn', en: 'Seat' },
+  changeTable: { vi: 'Đổi bàn', en: 'Move' },
+  totalSeats: {
+    vi: 'Tổng cộng {{count}} chỗ.',
+    en: '{{count}} seats in all.',
+    enOne: '1 seat in all.',
+  },
   seatedCount: {
     vi: '{{seatedCount}}/{{peopleCount}} người đã có chỗ',
     en: '{{seatedCount}} of {{peopleCount}} seated',
@@ -26,8 +34,8 @@ export const seating = {
   seatCount: { vi: '{{count}} chỗ', en: '{{count}} seats', enOne: '1 seat' },
   labelPrefix: { vi: 'Cách gọi', en: 'Name' },
   labelPrefixHint: {
-    vi: 'Ví dụ Bàn hoặc Mâm. Đánh số từ {{number}}.',
-    en: 'For example Table or Tray. Numbered from {{number}}.',
+    vi: 'Đánh số từ {{number}}.',
+    en: 'Numbered from {{number}}.',
   },
   label: { vi: 'Tên bàn', en: 'Table name' },
   editTable: { vi: 'Sửa bàn', en: 'Edit table' },

@@ -17,6 +17,7 @@ export const tasks = {
   mine: { vi: 'Của tôi', en: 'Mine' },
   overdue: { vi: 'Quá hạn', en: 'Overdue' },
   markDone: { vi: 'Đã xong: {{title}}', en: 'Done: {{title}}' },
+  markOpen: { vi: 'Chưa xong: {{title}}', en: 'Not done: {{title}}' },
   emptyTitle: { vi: 'Bắt đầu từ đâu?', en: 'Where to begin?' },
   emptyMessage: {
     vi: 'Dùng danh sách việc cưới soạn sẵn, từ dạm ngõ đến lại mặt, với hạn tính theo ngày cưới của bạn.',

@@ -1,3 +1,5 @@
+import { projectHome } from './home';
+
 const project = {
   emptyTitle: { vi: 'Bắt đầu lo đám cưới', en: 'Start planning your wedding' },
   emptyMessage: {
@@ -17,6 +19,15 @@ const project = {
     en: 'Not settled yet? You can change it later.',
   },
   province: { vi: 'Tỉnh, thành phố', en: 'Province or city' },
+  cover: { vi: 'Ảnh bìa', en: 'Cover photo' },
+  chooseCover: { vi: 'Chọn ảnh bìa', en: 'Choose a cover photo' },
+  removeCover: { vi: 'Bỏ ảnh bìa', en: 'Remove the cover photo' },
+  moveTasks: {
+    vi: 'Dời hạn {{count}} việc theo ngày mới',
+    en: 'Move {{count}} tasks with the date',
+    enOne: 'Move 1 task with the date',
+  },
+  moveCeremony: { vi: 'Dời “{{title}}” sang ngày mới', en: 'Move “{{title}}” to the new date' },
   firstReception: { vi: 'Tiệc cưới', en: 'Wedding reception' },
   today: { vi: 'Hôm nay', en: 'Today' },
   daysToGo: { vi: 'ngày nữa', en: 'days to go', enOne: 'day to go' },
@@ -76,7 +87,7 @@ const sync = {
   },
 };
 
-export const projectMessages = { project, side, rsvp, sync };
+export const projectMessages = { project, projectHome, side, rsvp, sync };
 
 export const projectErrors = {
   itemDeleted: { vi: 'Mục này đã bị xóa.', en: 'This item has been deleted.' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { FormDateField } from '../../components/form/DateField';
@@ -14,7 +14,10 @@ const PROVINCE_OPTIONS = PROVINCES.map(province => ({ value: province, label: pr
 
 export function ProjectFields({
   form: { control },
+  children,
 }: {
+  /** Shown below the wedding date. */
+  children?: ReactNode;
   form: ZodForm<z.input<typeof newProjectSchema>, ProjectValues>;
 }): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +37,7 @@ export function ProjectFields({
         hint={t('project.weddingDateHint')}
         showsLunarDate
       />
+      {children}
       <FormSelectField
         control={control}
         name="province"

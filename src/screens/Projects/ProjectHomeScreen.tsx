@@ -2,15 +2,27 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { isCouple } from '../../domain/project/permissions';
+import { canRead, isCouple } from '../../domain/project/permissions';
 import {
   createProjectScreen,
   type ProjectScreenProps,
 } from '../../features/project/createProjectScreen';
 import { SyncBanner } from '../../features/project/SyncBanner';
+import { DueNext } from './DueNext';
+import {
+  BudgetTile,
+  CeremoniesTile,
+  GuestsTile,
+  MembersTile,
+  SeatingTile,
+  TasksTile,
+} from './PlanningTiles';
 import { ProjectHero } from './ProjectHero';
+import { ProjectProgress } from './ProjectProgress';
+import { AlbumsTile, InvitationTile } from './SharingTiles';
 
 export const ProjectHomeScreen = createProjectScreen(ProjectHome);
 
@@ -38,6 +50,18 @@ function ProjectHome({
       <ScrollContent>
         <SyncBanner />
         <ProjectHero project={project} />
+        <ProjectProgress projectId={project.id} />
+        <Row gap="md" isWrapping>
+          <TasksTile projectId={project.id} />
+          <CeremoniesTile projectId={project.id} />
+          <GuestsTile projectId={project.id} />
+          <SeatingTile projectId={project.id} />
+          {canRead(member, 'money') && <BudgetTile projectId={project.id} />}
+          <InvitationTile projectId={project.id} />
+          <AlbumsTile projectId={project.id} />
+          <MembersTile projectId={project.id} />
+        </Row>
+        <DueNext projectId={project.id} />
       </ScrollContent>
     </Screen>
   );

@@ -12,6 +12,7 @@ import { TabScreen } from '../../features/tabs/TabScreen';
 import { useAppSelector } from '../../store/hooks';
 import { useConnectionError, useProjects } from '../../store/projectHooks';
 import { ProjectHero } from './ProjectHero';
+import { ReceivedInvitations } from './ReceivedInvitations';
 
 export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function ProjectsScreen(): ReactElement {
     <TabScreen title={t('tabs.wedding')}>
       <ScrollContent>
         <SyncBanner />
+        <ReceivedInvitations />
         <ProjectList />
       </ScrollContent>
     </TabScreen>

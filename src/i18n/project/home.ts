@@ -1,0 +1,17 @@
+export const projectHome = {
+  progress: { vi: 'Tiến độ chuẩn bị', en: 'Progress' },
+  dueNext: { vi: 'Sắp đến hạn', en: 'Due next' },
+  tasksDone: { vi: 'việc đã xong', en: 'tasks done' },
+  tasksOverdue: { vi: '{{count}} việc quá hạn', en: '{{count}} overdue' },
+  startChecklist: { vi: 'Có sẵn danh sách gợi ý', en: 'A checklist is ready' },
+  ceremonyCount: { vi: '{{count}} lễ', en: '{{count}} events', enOne: '1 event' },
+  peopleAccepted: { vi: 'người đã nhận lời', en: 'people accepted' },
+  tableCount: { vi: '{{count}} bàn', en: '{{count}} tables', enOne: '1 table' },
+  peopleUnseated: { vi: '{{count}} người chưa có chỗ', en: '{{count}} without a seat' },
+  allSeated: { vi: 'Ai cũng đã có chỗ', en: 'Everyone has a seat' },
+  budgetRemaining: { vi: 'còn lại trên {{amount}}', en: 'left of {{amount}}' },
+  photoCount: { vi: '{{count}} ảnh', en: '{{count}} photos', enOne: '1 photo' },
+  photosPending: { vi: '{{count}} ảnh chờ duyệt', en: '{{count}} to review' },
+  albumCount: { vi: 'trong {{count}} album', en: 'in {{count}} albums', enOne: 'in 1 album' },
+  planTogether: { vi: 'cùng lo đám cưới', en: 'planning together' },
+};

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { formatPhone, toE164 } from '../../domain/phones';
+import type { Vendor } from '../../domain/project/collections';
+import { SyncMark } from '../../features/project/SyncMark';
+import { formatVnd } from '../../i18n/formatting';
+import { joinDetails } from '../../i18n/planning/labels';
+
+type VendorRowProps = { projectId: string; vendor: Vendor; isEditable: boolean };
+
+export function VendorRow({ projectId, vendor, isEditable }: VendorRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const phone = toE164(vendor.contact);
+  const details = joinDetails(
+    vendor.service,
+    vendor.pageId && t('projectVendors.onApp'),
+    vendor.contact,
+    vendor.note,
+  );
+
+  const subtitle = (
+    <SyncMark entityId={vendor.id}>
+      {vendor.quotedPrice === null ? (
+        t('projectVendors.noQuote')
+      ) : (
+        <AppText variant="label">
+          {t('projectVendors.quoted', { amount: formatVnd(vendor.quotedPrice) })}
+        </AppText>
+      )}
+      {details && `\n${details}`}
+    </SyncMark>
+  );
+  return (
+    <ListRow
+      title={vendor.name}
+      subtitle={subtitle}
+      leading={<Avatar icon={Store} />}
+      onPress={
+        isEditable
+          ? () => navigation.navigate('EditProjectVendor', { projectId, vendorId: vendor.id })
+          : undefined
+      }
+      actions={
+        phone !== null && (
+          <IconButton
+            variant="outlined"
+            icon={Phone}
+            label={t('guests.call', { phone: formatPhone(phone) })}
+            onPress={() => Linking.openURL(`tel:${phone}`)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CheckMark } from '../../components/CheckRow';
+import { getMainAttendance, hasGuestStatus } from '../../domain/planning/guestList';
+import type { Ceremony, Guest, Table } from '../../domain/project/collections';
+import { PartyRow } from '../../features/guests/PartyRow';
+import { ReplyBadge } from '../../features/guests/ReplyBadge';
+import { describeInvitationStatus, joinDetails } from '../../i18n/planning/labels';
+
+type GuestListItemProps = {
+  guest: Guest;
+  ceremonies: Ceremony[];
+  tablesById: Record<string, Table>;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  onPress(): void;
+};
+
+export function GuestListItem({
+  guest,
+  ceremonies,
+  tablesById,
+  isSelected,
+  onPress,
+}: GuestListItemProps): ReactElement {
+  const { t } = useTranslation();
+  const attendance = getMainAttendance(guest, ceremonies);
+  // Once a listed guest has replied, it no longer matters when their invitation was sent.
+  const showsInvitationStatus = guest.source === 'invitation' || attendance?.rsvp === 'none';
+  const selectionProps = isSelected !== undefined && {
+    role: 'checkbox' as const,
+    'aria-checked': isSelected,
+    leading: <CheckMark isChecked={isSelected} />,
+  };
+
+  return (
+    <PartyRow
+      guest={guest}
+      detail={joinDetails(
+        attendance?.tableId && tablesById[attendance.tableId]?.label,
+        showsInvitationStatus && describeInvitationStatus(guest, t),
+      )}
+      wasUnseated={hasGuestStatus(guest, 'unseated', ceremonies)}
+      trailing={<ReplyBadge attendance={attendance} />}
+      onPress={onPress}
+      {...selectionProps}
+    />
+  );
+}
