@@ -13,7 +13,7 @@ export function setCachedResult<Name extends OperationName>(
   input: OperationInput<Name>,
   value: OperationOutput<Name>,
 ): CacheThunk<Promise<unknown>> {
-  return operationsApi.util.upsertQueryData('result', { operation, input }, value);
+  return operationsApi.util.upsertQueryData<'result'>('result', { operation, input }, value);
 }
 
 /** Assigns `changes` to the item with the same id in every cached result of `operations`. */
