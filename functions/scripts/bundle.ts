@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { pick } from 'es-toolkit';
 import type { BuildOptions } from 'esbuild';
 import rootManifest from '../../package.json';
+import { writeHostingAssets } from './hostingAssets';
 
 const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions'] as const;
 /** The PDF code reads their TTF files at run time. */
@@ -22,7 +23,7 @@ export async function prepareBundle(
 ): Promise<BuildOptions> {
   const functionsDirectory = join(outputDirectory, 'functions');
   await mkdir(functionsDirectory, { recursive: true });
-  await mkdir(join(outputDirectory, 'hosting'), { recursive: true });
+  await writeHostingAssets(join(outputDirectory, 'hosting'));
 
   const manifest = {
     name: 'hai-ho-functions',

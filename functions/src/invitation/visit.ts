@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { AppError } from '../../../src/domain/errors';
 import type { InvitationContent } from '../../../src/domain/invitation/content';
 import {
@@ -7,7 +8,9 @@ import {
 } from '../../../src/domain/invitation/invitation';
 import type { Ceremony, Guest, Project } from '../../../src/domain/project/collections';
 import { getCoupleIds } from '../../../src/domain/project/permissions';
+import { tableFieldsSchema } from '../../../src/domain/project/table';
 import type { ServerContext } from '../core/context';
+import { getDocumentsById } from '../core/documents';
 import { hashText } from '../core/hashing';
 import { sendNotification, type NotificationEvent } from '../notifications/sendNotification';
 import { getProject, listEntities } from '../project/access';
@@ -68,15 +71,25 @@ export async function loadVisit(
   };
 }
 
-/** `screenPath` is the path below the project of the screen that a tap opens. */
+/** The guest's table labels by ceremony id. Empty until the couple chooses to show tables. */
+export async function getTableLabels(
+  { db }: ServerContext,
+  { project, guest, settings }: Visit,
+): Promise<Map<string, string>> {
+  const attendances = guest && settings.showsTables ? Object.values(guest.attendance) : [];
+  const tables = await getDocumentsById(
+    db,
+    `projects/${project.id}/tables`,
+    compact(attendances.map(({ tableId }) => tableId)),
+    tableFieldsSchema,
+  );
+  return new Map([...tables.values()].map(({ ceremonyId, label }) => [ceremonyId, label]));
+}
+
 export function notifyCouple(
   context: ServerContext,
   { project }: Visit,
-  { screenPath, ...event }: Pick<NotificationEvent, 'kind' | 'actorName'> & { screenPath: string },
+  event: Omit<NotificationEvent, 'recipientIds'>,
 ): Promise<void> {
-  return sendNotification(context, {
-    ...event,
-    recipientIds: getCoupleIds(project.members),
-    link: `/projects/${project.id}/${screenPath}`,
-  });
+  return sendNotification(context, { ...event, recipientIds: getCoupleIds(project.members) });
 }

@@ -38,7 +38,7 @@ export async function addWish(
   if (isNew) {
     await notifyCouple(context, visit, {
       kind: 'wish',
-      screenPath: 'invitation/wishes',
+      link: `/projects/${visit.project.id}/invitation/wishes`,
       actorName: fields.authorName,
     });
   }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import { hasDatePassed } from '../dates';
 import { sortCeremonies } from '../project/ceremony';
@@ -56,4 +57,8 @@ export function getAddressedName({ salutation, name }: Pick<Guest, 'salutation' 
   return name.toLowerCase().startsWith(`${salutation.toLowerCase()} `)
     ? name
     : `${salutation} ${name}`.trim();
+}
+
+export function getVenueText({ venueName, venueAddress }: Ceremony): string {
+  return compact([venueName, venueAddress]).join(', ');
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import type { Guest } from '../project/collections';
 import { headcountSchema, rsvpSchema } from '../project/guest';
 import { idSchema, nameSchema, noteSchema, timestampSchema } from '../schemas';
 
@@ -30,3 +31,14 @@ export type Answer = z.infer<typeof answerSchema>;
 export type ReplyFields = z.infer<typeof replyFieldsSchema>;
 export type ReplyVersion = z.infer<typeof replyVersionSchema>;
 export type Reply = z.infer<typeof replySchema>;
+
+/** The couple's limit, raised for a guest whom the planners have listed with a larger party. */
+export function getMaxHeadcount(
+  { maxHeadcount }: { maxHeadcount: number },
+  guest: Guest | null,
+): number {
+  return Math.max(
+    maxHeadcount,
+    ...Object.values(guest?.attendance ?? {}).map(({ headcount }) => headcount),
+  );
+}

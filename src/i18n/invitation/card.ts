@@ -14,7 +14,7 @@ export const card = {
   },
   open: { vi: 'Mở thiệp', en: 'Open the invitation' },
   otherLanguage: { vi: 'English', en: 'Tiếng Việt' },
-  previewBanner: { vi: 'Bản xem trước', en: 'Preview' },
+
   groomFamily: { vi: 'Nhà trai', en: 'The groom’s family' },
   brideFamily: { vi: 'Nhà gái', en: 'The bride’s family' },
   announcement: { vi: 'Trân trọng báo tin lễ cưới của', en: 'Joyfully announce the wedding of' },

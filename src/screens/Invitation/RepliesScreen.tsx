@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRepliesSource } from '../../api/invitationSources';
 import { EmptyState } from '../../components/EmptyState';
-import { LoadableList } from '../../components/LoadableList';
+import { LiveList } from '../../components/LiveList';
 import { Screen } from '../../components/Screen';
 import {
   createProjectScreen,
   type ProjectScreenProps,
 } from '../../features/project/createProjectScreen';
 import { useCeremonies } from '../../store/projectHooks';
-import { useLivePages } from '../../sync/useLivePages';
+import { useLivePages } from '../../sync/useLiveItems';
 import { ReplyCard } from './ReplyCard';
 
 export const RepliesScreen = createProjectScreen(Replies);
@@ -18,10 +18,10 @@ export const RepliesScreen = createProjectScreen(Replies);
 function Replies({ navigation, project }: ProjectScreenProps<'InvitationReplies'>): ReactElement {
   const { t } = useTranslation();
   const ceremonies = useCeremonies(project.id);
-  const replies = useLivePages(getRepliesSource(project.id));
+  const replies = useLivePages(limit => getRepliesSource(project.id, limit));
   return (
     <Screen title={t('invitation.replies')}>
-      <LoadableList
+      <LiveList
         hasGaps
         loadable={replies}
         renderItem={reply => (

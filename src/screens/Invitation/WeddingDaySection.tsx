@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
@@ -19,7 +19,7 @@ export function WeddingDaySection({
   settings: InvitationSettings;
 }): ReactElement {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
+  const navigation = useNavigation();
   const { mediaStore } = useServices();
   const callOperation = useCallOperation();
 
@@ -47,7 +47,7 @@ export function WeddingDaySection({
       <ListRow
         icon={Images}
         title={t('invitation.guestPhotos')}
-        onPress={() => linkTo(`/projects/${projectId}/albums`)}
+        onPress={() => navigation.navigate('ProjectAlbums', { projectId })}
       />
     </Section>
   );

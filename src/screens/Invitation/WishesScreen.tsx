@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getWishesSource } from '../../api/invitationSources';
 import { EmptyState } from '../../components/EmptyState';
-import { LoadableList } from '../../components/LoadableList';
+import { LiveList } from '../../components/LiveList';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { isCouple } from '../../domain/project/permissions';
@@ -13,7 +13,7 @@ import {
 } from '../../features/project/createProjectScreen';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useOperationQuery } from '../../store/useOperationQuery';
-import { useLivePages } from '../../sync/useLivePages';
+import { useLivePages } from '../../sync/useLiveItems';
 import { WishCard } from './WishCard';
 
 export const WishesScreen = createProjectScreen(Wishes);
@@ -22,7 +22,7 @@ function Wishes({ project, member }: ProjectScreenProps<'InvitationWishes'>): Re
   const { t } = useTranslation();
   const projectId = project.id;
   const callOperation = useCallOperation();
-  const wishes = useLivePages(getWishesSource(projectId));
+  const wishes = useLivePages(limit => getWishesSource(projectId, limit));
   const invitation = useOperationQuery(
     'invitation.get',
     isCouple(member) ? { projectId } : null,
@@ -43,7 +43,7 @@ function Wishes({ project, member }: ProjectScreenProps<'InvitationWishes'>): Re
   );
   return (
     <Screen title={t('invitation.wishes')}>
-      <LoadableList
+      <LiveList
         hasGaps
         loadable={wishes}
         header={approvalSwitch}

@@ -11,7 +11,9 @@ import {
 
 const SUN_RAY = 'M0 0L-3.6 -15L0 -40L3.6 -15Z';
 const LAC_BIRD =
-  'M-25 -67L-10 -73L-4 -77L-5 -73L1 -73L9 -81L13 -80L9 -72L25 -70L23 -64L9 -69L12 -62L8 -62L1 -69L-9 -70Z';
+  'M-32 -63L-15 -72Q-13 -76 -10 -75Q-5 -80 2 -82Q-5 -78 -8 -73Q-3 -70 2 -71Q8 -73 15 -69L34 -66L30 -64L31 -60L14 -66Q7 -64 1 -68Q-6 -68 -11 -70Z';
+const LAC_BIRD_WINGS =
+  'M2 -71Q5 -80 21 -80M5 -71Q8 -77 21 -77M8 -70Q11 -74 20 -74M2 -68Q4 -61 15 -59M6 -67Q8 -63 16 -62';
 const SAWTOOTH = 'M-6.9 -87.7L0 -96L6.9 -87.7';
 const RING_RADII = [43, 46, 56, 59, 85, 88, 96, 99];
 const BAND_TILE = `M-10 -8H10M-10 8H10M-10 -11H10M-10 11H10M0 -4L20 4${createCirclePath(4)}${createCirclePath(0.6)}`;
@@ -42,7 +44,13 @@ export const bronzeDrumArtwork: Artwork = {
       strokeWidth: 0.7,
       placements: repeatAround(EMBLEM_CENTER, 36),
     },
-    { path: LAC_BIRD, color: 'accent', placements: repeatAround(EMBLEM_CENTER, 8) },
+    { path: LAC_BIRD, color: 'accent', placements: repeatAround(EMBLEM_CENTER, 6) },
+    {
+      path: LAC_BIRD_WINGS,
+      color: 'accent',
+      strokeWidth: 1,
+      placements: repeatAround(EMBLEM_CENTER, 6),
+    },
     {
       path: SAWTOOTH,
       color: 'secondary',

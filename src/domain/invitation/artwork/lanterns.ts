@@ -32,13 +32,14 @@ function createLanterns(color: PaintColor, placements: Placement[]): Shape[] {
 }
 
 const HOUSES = [
-  { x: 26, y: 70, scale: 1.05 },
-  { x: 96, y: 70, scale: 0.8 },
-  { x: 152, y: 70, scale: 0.62 },
-  { x: 200, y: 70, scale: 0.55 },
-  { x: 248, y: 70, scale: 0.66 },
-  { x: 308, y: 70, scale: 0.9 },
-  { x: 380, y: 70 },
+  { x: 22, y: 70, scale: 1 },
+  { x: 86, y: 70, scale: 0.68 },
+  { x: 135, y: 70, scale: 0.52 },
+  { x: 177, y: 70, scale: 0.46 },
+  { x: 219, y: 70, scale: 0.52 },
+  { x: 262, y: 70, scale: 0.48 },
+  { x: 312, y: 70, scale: 0.68 },
+  { x: 378, y: 70, scale: 1.05 },
 ];
 
 /** Hội An: silk lanterns, tiled roofs and a cement tile. */

@@ -1,0 +1,34 @@
+import { cp } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import {
+  FONT_DIRECTORY,
+  FONT_SUBSETS,
+  getFontFileName,
+  SCRIPT_PATH,
+  WEB_FONTS,
+} from '../src/invitation/page/assets';
+
+const { resolve: resolvePackageFile } = createRequire(import.meta.url);
+
+/** Writes the invitation page's fonts and script, which Hosting serves as static files. */
+export async function writeHostingAssets(hostingDirectory: string): Promise<void> {
+  for (const font of Object.values(WEB_FONTS)) {
+    for (const subset of FONT_SUBSETS) {
+      const fileName = getFontFileName(font, subset);
+      await cp(
+        resolvePackageFile(`@fontsource/${font.packageName}/files/${fileName}`),
+        join(hostingDirectory, FONT_DIRECTORY, fileName),
+      );
+    }
+  }
+  await build({
+    entryPoints: ['functions/src/invitation/browser/main.ts'],
+    outfile: join(hostingDirectory, SCRIPT_PATH),
+    bundle: true,
+    minify: true,
+    // Guests open the page on old phones.
+    target: 'es2018',
+  });
+}

@@ -1,0 +1,16 @@
+// The page's only script. Reading the card, replying and sending a wish all work without it.
+import {
+  enableCopyButton,
+  enableMusicButton,
+  loadFullCoverPhoto,
+  startCountdown,
+} from './controls';
+import { enableUploadForm } from './uploads';
+import { enableViewer } from './viewer';
+
+document.querySelectorAll<HTMLImageElement>('#cover-photo').forEach(loadFullCoverPhoto);
+document.querySelectorAll<HTMLElement>('#countdown').forEach(startCountdown);
+document.querySelectorAll<HTMLElement>('[data-copy]').forEach(enableCopyButton);
+document.querySelectorAll<HTMLElement>('#music').forEach(enableMusicButton);
+document.querySelectorAll<HTMLFormElement>('#upload').forEach(enableUploadForm);
+document.querySelectorAll<HTMLDialogElement>('#viewer').forEach(enableViewer);

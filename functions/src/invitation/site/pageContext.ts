@@ -1,0 +1,69 @@
+import type { Context } from 'hono';
+import { getCookie, setCookie } from 'hono/cookie';
+import { createMiddleware } from 'hono/factory';
+import { DAY_MS } from '../../../../src/domain/dates';
+import { AppError } from '../../../../src/domain/errors';
+import { createId } from '../../../../src/domain/ids';
+import { getInvitationPath } from '../../../../src/domain/invitation/links';
+import { languageSchema, type Language } from '../../../../src/domain/schemas';
+import { getTranslator } from '../../../../src/i18n';
+import type { ServerContext } from '../../core/context';
+import type { PageContext } from '../page/elements';
+import { loadVisit } from '../visit';
+
+export type SiteEnvironment = { Bindings: ServerContext; Variables: { page: PageContext } };
+export type SiteRequest = Context<SiteEnvironment>;
+
+/** Firebase Hosting passes no other cookie to a function. */
+const DEVICE_COOKIE = '__session';
+const DEVICE_COOKIE_LIFETIME_SECONDS = (400 * DAY_MS) / 1000;
+
+export function getLanguage({ req }: SiteRequest): Language {
+  return languageSchema.catch('vi').parse(req.query('lang'));
+}
+
+/**
+ * Resolves the link and the device. The app passes its device id in the `device` parameter; a
+ * browser gets a cookie, and its forms repeat the id in case cookies are blocked.
+ */
+export const loadPageContext = createMiddleware<SiteEnvironment>(async (http, next) => {
+  const { req, env: context } = http;
+  const appDeviceId = req.query('device');
+  const deviceId =
+    appDeviceId ||
+    getCookie(http, DEVICE_COOKIE) ||
+    String((await req.parseBody()).deviceId || createId());
+  const visit = await loadVisit(context, req.param('token') ?? '', deviceId);
+  if (visit.isPreview && req.method === 'POST') {
+    throw new AppError('forbidden');
+  }
+  if (!appDeviceId) {
+    setCookie(http, DEVICE_COOKIE, deviceId, {
+      path: '/i',
+      httpOnly: true,
+      sameSite: 'Lax',
+      secure: context.siteUrl.startsWith('https:'),
+      maxAge: DEVICE_COOKIE_LIFETIME_SECONDS,
+    });
+  }
+
+  const language = getLanguage(http);
+  const keptQuery = {
+    ...(language !== 'vi' && { lang: language }),
+    ...(appDeviceId && { device: appDeviceId }),
+  };
+  http.set('page', {
+    ...visit,
+    deviceId,
+    language,
+    t: getTranslator(language),
+    now: context.now,
+    siteUrl: context.siteUrl,
+    isAppleDevice: /iPhone|iPad|Macintosh/.test(req.header('user-agent') ?? ''),
+    getPath(subpath = '', query = {}) {
+      const search = new URLSearchParams({ ...keptQuery, ...query }).toString();
+      return `${getInvitationPath(visit.token)}${subpath}${search && `?${search}`}`;
+    },
+  });
+  await next();
+});
