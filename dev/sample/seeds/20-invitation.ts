@@ -1,9 +1,9 @@
-import { createServerContext } from '../../serverContext';
-import { listEntities } from '../../../functions/src/project/access';
-import { addDays, HOUR_MS } from '../../../src/domain/dates';
-import { getAttendance } from '../../../src/domain/project/guest';
+import { addDays, DAY_MS, HOUR_MS } from '../../../src/domain/dates';
+import { buildCreate } from '../../../src/domain/edits/mutations';
+import { createId } from '../../../src/domain/ids';
 import { postForm, publishInvitation, SAMPLE_CONTENT, toAnswerValues } from '../invitations';
 import { uploadPhoto } from '../photos';
+import { sendMutations } from '../projects';
 import type { SampleData } from '../seedSampleData';
 
 const GALLERY_VARIANTS = [6, 1, 8, 12, 10, 9];
@@ -81,28 +81,21 @@ export async function seedArea(sample: SampleData): Promise<void> {
     { name: 'SendInvitations', path: `${basePath}/send`, person: 'quan' },
     {
       name: 'GuestInvitation',
-      path: `${basePath}/guests/${await seedPersonalReply(sample)}`,
+      path: `${basePath}/guests/${await seedPersonalReplies(sample)}`,
       person: 'quan',
     },
     { name: 'PublicInvitation', path: new URL(url).pathname, person: 'quan' },
   );
 }
 
-/** Has an attending guest confirm through their personal link, and resolves to that guest's id. */
-async function seedPersonalReply({ projectId, receptionId, people }: SampleData): Promise<string> {
-  const guests = await listEntities(createServerContext(), projectId, 'guests');
-  const guest = guests.find(candidate => getAttendance(candidate, receptionId)?.rsvp === 'yes')!;
-  const { url } = await people.quan.call('invitationLink.getPersonal', {
-    projectId,
-    guestId: guest.id,
-  });
-  await postForm(`${url}/rsvp`, {
-    note: 'Cả nhà sẽ đến sớm.',
-    ...toAnswerValues({
-      ceremonyId: receptionId,
-      rsvp: 'yes',
-      headcount: guest.attendance[receptionId]!.headcount,
-    }),
-  });
-  return guest.id;
+/** Adds a guest who replies twice through her personal link, and resolves to her id. */
+async function seedPersonalReplies({ projectId, receptionId, people }: SampleData): Promise<string> {
+  const guestId = createId();
+  await sendMutations(people.quan, projectId, [
+    buildCreate('guests', { name: 'Nguyễn Thị Hường', salutation: 'Cô', side: 'groom', attendance: { [receptionId]: {} } }, guestId),
+  ]);
+  const { url } = await people.quan.call('invitationLink.getPersonal', { projectId, guestId });
+  await postForm(`${url}/rsvp`, toAnswerValues({ ceremonyId: receptionId, rsvp: 'maybe', headcount: 1 }), { now: Date.now() - 2 * DAY_MS });
+  await postForm(`${url}/rsvp`, { note: 'Cô chú sẽ đến sớm.', ...toAnswerValues({ ceremonyId: receptionId, rsvp: 'yes', headcount: 2 }) });
+  return guestId;
 }
