@@ -7,14 +7,30 @@ import { getProject } from '../../functions/src/project/access';
 import { buildCreate, buildUpdate } from '../../src/domain/edits/mutations';
 import { THEMES } from '../../src/domain/invitation/themes';
 import { getWeddingAlbum } from '../../src/domain/media/album';
-import { addInvitedGuest, createPublishedWedding, editWedding, listDocuments } from '../support/invitations';
+import {
+  addInvitedGuest,
+  createPublishedWedding,
+  editWedding,
+  listDocuments,
+} from '../support/invitations';
 import { chooseFiles, expect, fillField, pressButton, test } from './fixtures';
 import { sendReply } from './invitationPage';
 
 for (const [themeId, { colorIds }] of Object.entries(THEMES)) {
-  test(`the ${themeId} theme is accessible, and long names fit a 320-wide screen`, async ({ openBrowser }) => {
-    const bride = { ...SAMPLE_CONTENT.bride, shortName: 'Nguyễn Hoàng Phương Uyên', fullName: 'Công Tằng Tôn Nữ Hoàng Phương Uyên' };
-    const { owner, projectId, url } = await createPublishedWedding({ ...SAMPLE_CONTENT, bride, themeId, colorId: colorIds[0] });
+  test(`the ${themeId} theme is accessible, and long names fit a 320-wide screen`, async ({
+    openBrowser,
+  }) => {
+    const bride = {
+      ...SAMPLE_CONTENT.bride,
+      shortName: 'Nguyễn Hoàng Phương Uyên',
+      fullName: 'Công Tằng Tôn Nữ Hoàng Phương Uyên',
+    };
+    const { owner, projectId, url } = await createPublishedWedding({
+      ...SAMPLE_CONTENT,
+      bride,
+      themeId,
+      colorId: colorIds[0],
+    });
     const photoIds = [await uploadPhoto(owner)];
     await publishInvitation(owner, { projectId, mediaIds: { cover: photoIds, gallery: photoIds } });
     await postForm(`${url}/wishes`, { authorName: 'Bác Hùng', text: 'Trăm năm hạnh phúc' });
@@ -23,7 +39,11 @@ for (const [themeId, { colorIds }] of Object.entries(THEMES)) {
     await page.getByText('Gửi quà mừng', { exact: true }).click();
 
     const { violations } = await new AxeBuilder({ page }).analyze();
-    const textRightEdges = await page.locator('.name').evaluateAll(names => names.map(name => name.getBoundingClientRect().left + name.scrollWidth));
+    const textRightEdges = await page
+      .locator('.name')
+      .evaluateAll(names =>
+        names.map(name => name.getBoundingClientRect().left + name.scrollWidth),
+      );
 
     expect(violations).toEqual([]);
     expect(Math.max(...textRightEdges)).toBeLessThanOrEqual(310);
@@ -42,7 +62,9 @@ test('the page requests nothing from a third party', async ({ openBrowser }) => 
   expect([...origins]).toEqual([new URL(url).origin]);
 });
 
-test('11:00 in Vietnam still reads 11:00 in Los Angeles, in English too', async ({ openBrowser }) => {
+test('11:00 in Vietnam still reads 11:00 in Los Angeles, in English too', async ({
+  openBrowser,
+}) => {
   const { url } = await createPublishedWedding();
   const page = await openBrowser({ timezoneId: 'America/Los_Angeles', locale: 'en-US' });
 
@@ -55,18 +77,50 @@ test('11:00 in Vietnam still reads 11:00 in Los Angeles, in English too', async 
 
 test('markup in every field shows as text', async ({ openBrowser }) => {
   const markup = '"></textarea><u>{{a}}';
-  const family = { shortName: markup, fullName: markup, father: markup, mother: markup, address: markup, birthOrder: null, phone: '' };
+  const family = {
+    shortName: markup,
+    fullName: markup,
+    father: markup,
+    mother: markup,
+    address: markup,
+    birthOrder: null,
+    phone: '',
+  };
   const giftAccounts = [{ ...SAMPLE_CONTENT.giftAccounts[0], holderName: markup }];
-  const wedding = await createPublishedWedding({ groom: family, bride: family, story: markup, giftMode: 'bank', giftAccounts });
+  const wedding = await createPublishedWedding({
+    groom: family,
+    bride: family,
+    story: markup,
+    giftMode: 'bank',
+    giftAccounts,
+  });
   const { owner, projectId, weddingDate } = wedding;
   await editWedding(
     wedding,
-    buildCreate('ceremonies', { type: 'other', title: markup, venueName: markup, venueAddress: markup, date: weddingDate, time: '09:00' }, 'ceremony'),
+    buildCreate(
+      'ceremonies',
+      {
+        type: 'other',
+        title: markup,
+        venueName: markup,
+        venueAddress: markup,
+        date: weddingDate,
+        time: '09:00',
+      },
+      'ceremony',
+    ),
     buildCreate('tables', { ceremonyId: 'ceremony', label: markup, capacity: 6 }, 'table'),
   );
   await publishInvitation(owner, { projectId, fields: { ceremonyIds: ['ceremony'] } });
-  await owner.call('invitation.updateSettings', { projectId, settings: { showsTables: true, allowsGuestUploads: true } });
-  const guest = await addInvitedGuest(wedding, { name: markup, salutation: markup, attendance: { ceremony: { tableId: 'table' } } });
+  await owner.call('invitation.updateSettings', {
+    projectId,
+    settings: { showsTables: true, allowsGuestUploads: true },
+  });
+  const guest = await addInvitedGuest(wedding, {
+    name: markup,
+    salutation: markup,
+    attendance: { ceremony: { tableId: 'table' } },
+  });
   await postForm(`${wedding.url}/wishes`, { authorName: markup, text: markup });
   const page = await openBrowser();
   await page.goto(wedding.url);
@@ -93,9 +147,14 @@ test('a guest copies an account number', async ({ openBrowser }) => {
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('0000123456');
 });
 
-test('the gallery opens at the tapped photo and steps to the previous one', async ({ openBrowser }) => {
+test('the gallery opens at the tapped photo and steps to the previous one', async ({
+  openBrowser,
+}) => {
   const { owner, projectId, url } = await createPublishedWedding();
-  await publishInvitation(owner, { projectId, mediaIds: { gallery: [await uploadPhoto(owner, 0), await uploadPhoto(owner, 1)] } });
+  await publishInvitation(owner, {
+    projectId,
+    mediaIds: { gallery: [await uploadPhoto(owner, 0), await uploadPhoto(owner, 1)] },
+  });
   const page = await openBrowser();
   await page.goto(url);
 
@@ -111,14 +170,21 @@ test.describe('guest uploads', () => {
 
   test.beforeEach(async ({ openBrowser }) => {
     wedding = await createPublishedWedding();
-    await wedding.owner.call('invitation.updateSettings', { projectId: wedding.projectId, settings: { allowsGuestUploads: true } });
+    await wedding.owner.call('invitation.updateSettings', {
+      projectId: wedding.projectId,
+      settings: { allowsGuestUploads: true },
+    });
     page = await openBrowser();
     await page.goto(wedding.url);
     await fillField(page, 'Người gửi ảnh', 'Bác Hùng');
   });
 
   function sendPhotos(buffers) {
-    const files = buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer }));
+    const files = buffers.map((buffer, index) => ({
+      name: `${index}.jpg`,
+      mimeType: 'image/jpeg',
+      buffer,
+    }));
     return chooseFiles(page, () => pressButton(page, 'Gửi ảnh, video'), files);
   }
 
@@ -142,17 +208,25 @@ test.describe('guest uploads', () => {
   test('once approved, a photo shows upright, at 2048 pixels and without metadata', async () => {
     const project = await getProject(createServerContext(), wedding.projectId);
     await editWedding(wedding, buildUpdate('projects', project, { photoAudience: 'guests' }));
-    await sendPhotos([await sharp(await renderPhoto(0, 3000)).withMetadata({ orientation: 6 }).toBuffer()]);
+    await sendPhotos([
+      await sharp(await renderPhoto(0, 3000))
+        .withMetadata({ orientation: 6 })
+        .toBuffer(),
+    ]);
     await expect(page.getByRole('listitem')).toContainText('Đã gửi, chờ');
     await page.reload();
     await expect(page.getByRole('link', { name: 'Xem ảnh 1' })).toHaveCount(0);
 
     const albumId = getWeddingAlbum(wedding.projectId).id;
-    const item = (await listDocuments('albumItems')).find(candidate => candidate.albumId === albumId);
+    const item = (await listDocuments('albumItems')).find(
+      candidate => candidate.albumId === albumId,
+    );
     await wedding.owner.call('album.approveItems', { albumId, mediaIds: [item.id] });
     await page.reload();
 
-    const photo = await page.request.get(await page.getByRole('link', { name: 'Xem ảnh 1' }).getAttribute('href'));
+    const photo = await page.request.get(
+      await page.getByRole('link', { name: 'Xem ảnh 1' }).getAttribute('href'),
+    );
     const { width, height, exif } = await sharp(await photo.body()).metadata();
     expect({ width, height, exif }).toEqual({ width: 1536, height: 2048, exif: undefined });
   });

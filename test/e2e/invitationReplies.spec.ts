@@ -1,5 +1,11 @@
 import { addDays, toVietnamDate } from '../../src/domain/dates';
-import { addGuestAtFullTable, addInvitedGuest, createPublishedWedding, listDocuments, listGuests } from '../support/invitations';
+import {
+  addGuestAtFullTable,
+  addInvitedGuest,
+  createPublishedWedding,
+  listDocuments,
+  listGuests,
+} from '../support/invitations';
 import { expect, getButton, getText, test } from './fixtures';
 import { sendReply } from './invitationPage';
 
@@ -17,7 +23,10 @@ async function listGuestSummaries(wedding) {
   return summaries.sort();
 }
 
-test('acceptance 7: a guest answers "yes, 3", and the owner’s open guest list shows it', async ({ openApp, openBrowser }) => {
+test('acceptance 7: a guest answers "yes, 3", and the owner’s open guest list shows it', async ({
+  openApp,
+  openBrowser,
+}) => {
   const wedding = await createPublishedWedding();
   await addInvitedGuest(wedding);
   const ownerPage = await openApp(wedding.owner, `/projects/${wedding.projectId}/guests`);
@@ -29,7 +38,9 @@ test('acceptance 7: a guest answers "yes, 3", and the owner’s open guest list 
 });
 
 test('acceptance 8: past its deadline, the RSVP form is read-only', async ({ openBrowser }) => {
-  const { url } = await createPublishedWedding({ rsvpDeadline: addDays(toVietnamDate(Date.now()), -1) });
+  const { url } = await createPublishedWedding({
+    rsvpDeadline: addDays(toVietnamDate(Date.now()), -1),
+  });
 
   const page = await openLink(openBrowser, url);
 
@@ -64,7 +75,10 @@ test('two namesakes stay apart', async ({ openBrowser }) => {
   const wedding = await createPublishedWedding();
 
   await sendReply(await openLink(openBrowser, wedding.url), { name: 'Lê Văn An', headcount: 2 });
-  await sendReply(await openLink(openBrowser, wedding.url), { name: 'Lê Văn An', answer: 'Không đến' });
+  await sendReply(await openLink(openBrowser, wedding.url), {
+    name: 'Lê Văn An',
+    answer: 'Không đến',
+  });
 
   expect(await listGuestSummaries(wedding)).toEqual(['Lê Văn An: no 1', 'Lê Văn An: yes 2']);
 });
@@ -79,7 +93,9 @@ test('one phone answers for two people, and can change either reply', async ({ o
   await page.getByRole('link', { name: 'Sửa trả lời của Lê Văn An' }).click();
   await sendReply(page, { headcount: 2 });
 
-  await expect.poll(() => listGuestSummaries(wedding)).toEqual(['Bà Tám: maybe 1', 'Lê Văn An: yes 2']);
+  await expect
+    .poll(() => listGuestSummaries(wedding))
+    .toEqual(['Bà Tám: maybe 1', 'Lê Văn An: yes 2']);
 });
 
 test('a full table takes a "no", which frees the seats', async ({ openBrowser }) => {
@@ -89,10 +105,16 @@ test('a full table takes a "no", which frees the seats', async ({ openBrowser })
   await sendReply(await openLink(openBrowser, url), { answer: 'Không đến' });
 
   const [guest] = await listGuests(wedding);
-  expect(guest.attendance[wedding.receptionId]).toMatchObject({ rsvp: 'no', tableId: null, wasUnseated: false });
+  expect(guest.attendance[wedding.receptionId]).toMatchObject({
+    rsvp: 'no',
+    tableId: null,
+    wasUnseated: false,
+  });
 });
 
-test('inside the app, the phone’s device id finds the earlier reply without a cookie', async ({ openApp }) => {
+test('inside the app, the phone’s device id finds the earlier reply without a cookie', async ({
+  openApp,
+}) => {
   const wedding = await createPublishedWedding();
   const page = await openApp(wedding.owner, new URL(wedding.url).pathname);
   const invitation = page.frameLocator('iframe');

@@ -6,14 +6,28 @@ import { createServerContext } from '../../dev/serverContext';
 import { decodeQrCode, readPdfPages } from '../support/documents';
 import { createRandomPhone, getInboxMessages } from '../support/inbox';
 import { addInvitedGuest, createPublishedWedding, getPageHtml } from '../support/invitations';
-import { addPhotos, chooseFiles, expect, fillField, getButton, getSheet, getText, pickDate, pressButton, test } from './fixtures';
+import {
+  addPhotos,
+  chooseFiles,
+  expect,
+  fillField,
+  getButton,
+  getSheet,
+  getText,
+  pickDate,
+  pressButton,
+  test,
+} from './fixtures';
 
 /** One second of silence: a WAV header for 8 kHz 8-bit mono, and its samples. */
 const MUSIC_FILE = {
   name: 'ngay-chung-doi.wav',
   mimeType: 'audio/wav',
   buffer: Buffer.concat([
-    Buffer.from('52494646641f000057415645666d74201000000001000100401f0000401f00000100080064617461401f0000', 'hex'),
+    Buffer.from(
+      '52494646641f000057415645666d74201000000001000100401f0000401f00000100080064617461401f0000',
+      'hex',
+    ),
     Buffer.alloc(8_000, 128),
   ]),
 };
@@ -24,11 +38,17 @@ async function continueToStep(page, title) {
 }
 
 async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
   return readFile(await download.path());
 }
 
-test('the couple goes through the whole builder, and guests see every step’s result', async ({ openApp, openBrowser }) => {
+test('the couple goes through the whole builder, and guests see every step’s result', async ({
+  openApp,
+  openBrowser,
+}) => {
   const owner = await createAccount();
   const { projectId, weddingDate } = await createProject(owner);
   const page = await openApp(owner, `/projects/${projectId}/invitation`);
@@ -57,7 +77,9 @@ test('the couple goes through the whole builder, and guests see every step’s r
   await fillField(page, 'Số tài khoản', '0000 123 456');
   await fillField(page, 'Tên chủ tài khoản', 'LE THI THU HA');
   await continueToStep(page, 'Xem trước');
-  await expect(page.frameLocator('iframe').getByText('Gặp nhau trên chuyến tàu Tết.')).toBeVisible();
+  await expect(
+    page.frameLocator('iframe').getByText('Gặp nhau trên chuyến tàu Tết.'),
+  ).toBeVisible();
   await continueToStep(page, 'Đăng thiệp');
   await pressButton(page, 'Đăng thiệp');
 
@@ -66,7 +88,9 @@ test('the couple goes through the whole builder, and guests see every step’s r
   await expect(guestPage.locator('.cover')).toHaveCSS('background-color', 'rgb(28, 47, 82)');
   await expect(guestPage.locator('#cover-photo')).toBeVisible();
   await expect(guestPage.getByRole('link', { name: /Xem ảnh/ })).toHaveCount(2);
-  await expect(guestPage.getByRole('main')).toContainText(/Lê Thị Thu Hà\s+Út nữ.*hồi âm đến hết ngày.*chuyến tàu Tết.*ACB\s+0000123456/s);
+  await expect(guestPage.getByRole('main')).toContainText(
+    /Lê Thị Thu Hà\s+Út nữ.*hồi âm đến hết ngày.*chuyến tàu Tết.*ACB\s+0000123456/s,
+  );
   await pressButton(guestPage, 'Nhạc nền');
   await expect(getButton(guestPage, 'Nhạc nền')).toHaveAttribute('aria-pressed', 'true');
 });
@@ -98,7 +122,10 @@ test('the couple closes and reopens the invitation', async ({ openApp }) => {
   await expect(getText(page, 'Đã đăng')).toBeVisible();
 });
 
-test('a wish reaches the couple live, and hiding it takes it off the card', async ({ openApp, openBrowser }) => {
+test('a wish reaches the couple live, and hiding it takes it off the card', async ({
+  openApp,
+  openBrowser,
+}) => {
   const { owner, projectId, url } = await createPublishedWedding();
   const page = await openApp(owner, `/projects/${projectId}/invitation/wishes`);
   await expect(getText(page, 'Chưa có lời chúc')).toBeVisible();
@@ -139,11 +166,16 @@ test.describe('a guest’s personal invitation', () => {
   test.beforeEach(async ({ openApp }) => {
     const wedding = await createPublishedWedding();
     guest = await addInvitedGuest(wedding);
-    page = await openApp(wedding.owner, `/projects/${wedding.projectId}/invitation/guests/${guest.guestId}`);
+    page = await openApp(
+      wedding.owner,
+      `/projects/${wedding.projectId}/invitation/guests/${guest.guestId}`,
+    );
   });
 
   test('it prints with the guest’s name', async () => {
-    expect(readPdfPages(await downloadFile(page, 'Bản in'))).toEqual([expect.stringContaining('Nguyễn Thị Hường')]);
+    expect(readPdfPages(await downloadFile(page, 'Bản in'))).toEqual([
+      expect.stringContaining('Nguyễn Thị Hường'),
+    ]);
   });
 
   test('sharing marks it as sent, and revoking replaces the link', async () => {

@@ -1,5 +1,10 @@
 import { createAccount } from '../../dev/sample/accounts';
-import { postForm, publishInvitation, requestSite, toAnswerValues } from '../../dev/sample/invitations';
+import {
+  postForm,
+  publishInvitation,
+  requestSite,
+  toAnswerValues,
+} from '../../dev/sample/invitations';
 import { createProject, sendMutations } from '../../dev/sample/projects';
 import { createServerContext } from '../../dev/serverContext';
 import { listEntities } from '../../functions/src/project/access';
@@ -10,7 +15,11 @@ import { createId } from '../../src/domain/ids';
 export async function createPublishedWedding(fields = {}) {
   const owner = await createAccount();
   const project = await createProject(owner);
-  return { owner, ...project, url: await publishInvitation(owner, { projectId: project.projectId, fields }) };
+  return {
+    owner,
+    ...project,
+    url: await publishInvitation(owner, { projectId: project.projectId, fields }),
+  };
 }
 
 export function editWedding({ owner, projectId }, ...mutations) {
@@ -21,19 +30,43 @@ export function editWedding({ owner, projectId }, ...mutations) {
 export async function addInvitedGuest(wedding, fields = {}) {
   const { owner, projectId, receptionId } = wedding;
   const guestId = createId();
-  await editWedding(wedding, buildCreate('guests', { name: 'Nguyễn Thị Hường', attendance: { [receptionId]: {} }, ...fields }, guestId));
+  await editWedding(
+    wedding,
+    buildCreate(
+      'guests',
+      { name: 'Nguyễn Thị Hường', attendance: { [receptionId]: {} }, ...fields },
+      guestId,
+    ),
+  );
   return { guestId, ...(await owner.call('invitationLink.getPersonal', { projectId, guestId })) };
 }
 
 /** Adds a party of two that fills the table "Bàn 12". */
 export async function addGuestAtFullTable(wedding) {
   const { receptionId } = wedding;
-  await editWedding(wedding, buildCreate('tables', { ceremonyId: receptionId, label: 'Bàn 12', capacity: 2 }, 'table'));
-  return addInvitedGuest(wedding, { attendance: { [receptionId]: { rsvp: 'yes', headcount: 2, tableId: 'table' } } });
+  await editWedding(
+    wedding,
+    buildCreate('tables', { ceremonyId: receptionId, label: 'Bàn 12', capacity: 2 }, 'table'),
+  );
+  return addInvitedGuest(wedding, {
+    attendance: { [receptionId]: { rsvp: 'yes', headcount: 2, tableId: 'table' } },
+  });
 }
 
-export function postReply({ receptionId, url }, { rsvp = 'yes', headcount = 1, party = 0, ...values } = {}, overrides = {}) {
-  return postForm(`${url}/rsvp?party=${party}`, { name: 'Lê Văn An', ...toAnswerValues({ ceremonyId: receptionId, rsvp, headcount }), ...values }, overrides);
+export function postReply(
+  { receptionId, url },
+  { rsvp = 'yes', headcount = 1, party = 0, ...values } = {},
+  overrides = {},
+) {
+  return postForm(
+    `${url}/rsvp?party=${party}`,
+    {
+      name: 'Lê Văn An',
+      ...toAnswerValues({ ceremonyId: receptionId, rsvp, headcount }),
+      ...values,
+    },
+    overrides,
+  );
 }
 
 export async function getPageHtml(url) {

@@ -89,13 +89,33 @@ export async function seedArea(sample: SampleData): Promise<void> {
 }
 
 /** Adds a guest who replies twice through her personal link, and resolves to her id. */
-async function seedPersonalReplies({ projectId, receptionId, people }: SampleData): Promise<string> {
+async function seedPersonalReplies({
+  projectId,
+  receptionId,
+  people,
+}: SampleData): Promise<string> {
   const guestId = createId();
   await sendMutations(people.quan, projectId, [
-    buildCreate('guests', { name: 'Nguyễn Thị Hường', salutation: 'Cô', side: 'groom', attendance: { [receptionId]: {} } }, guestId),
+    buildCreate(
+      'guests',
+      {
+        name: 'Nguyễn Thị Hường',
+        salutation: 'Cô',
+        side: 'groom',
+        attendance: { [receptionId]: {} },
+      },
+      guestId,
+    ),
   ]);
   const { url } = await people.quan.call('invitationLink.getPersonal', { projectId, guestId });
-  await postForm(`${url}/rsvp`, toAnswerValues({ ceremonyId: receptionId, rsvp: 'maybe', headcount: 1 }), { now: Date.now() - 2 * DAY_MS });
-  await postForm(`${url}/rsvp`, { note: 'Cô chú sẽ đến sớm.', ...toAnswerValues({ ceremonyId: receptionId, rsvp: 'yes', headcount: 2 }) });
+  await postForm(
+    `${url}/rsvp`,
+    toAnswerValues({ ceremonyId: receptionId, rsvp: 'maybe', headcount: 1 }),
+    { now: Date.now() - 2 * DAY_MS },
+  );
+  await postForm(`${url}/rsvp`, {
+    note: 'Cô chú sẽ đến sớm.',
+    ...toAnswerValues({ ceremonyId: receptionId, rsvp: 'yes', headcount: 2 }),
+  });
   return guestId;
 }

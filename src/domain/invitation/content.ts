@@ -82,7 +82,9 @@ export function createInitialContent(
   project: Pick<Project, 'title'>,
   ceremonies: Pick<Ceremony, 'id' | 'type'>[],
 ): InvitationContent {
-  const names = project.title.replace(/^(đám|lễ|tiệc) cưới (của )?/i, '').split(/\s*[&+]\s*|\s+(?:và|and|-)\s+/);
+  const names = project.title
+    .replace(/^(đám|lễ|tiệc) cưới (của )?/i, '')
+    .split(/\s*[&+]\s*|\s+(?:và|and|-)\s+/);
   const hasTwoNames =
     names.length === 2 && names.every(name => name.length <= MAX_SHORT_NAME_LENGTH);
   const [groomName = '', brideName = ''] = hasTwoNames ? names : [];

@@ -1,10 +1,23 @@
 import { range } from 'es-toolkit';
-import { postForm, publishInvitation, requestSite, SAMPLE_CONTENT } from '../../../dev/sample/invitations';
+import {
+  postForm,
+  publishInvitation,
+  requestSite,
+  SAMPLE_CONTENT,
+} from '../../../dev/sample/invitations';
 import { putObject, renderPhoto, uploadPhoto } from '../../../dev/sample/photos';
 import { buildCreate } from '../../../src/domain/edits/mutations';
 import { vietQrPayload } from '../../../src/domain/invitation/vietQr';
 import { decodeQrCode } from '../../support/documents';
-import { addGuestAtFullTable, addInvitedGuest, createPublishedWedding, editWedding, getPageHtml, listDocuments, listNotificationKinds } from '../../support/invitations';
+import {
+  addGuestAtFullTable,
+  addInvitedGuest,
+  createPublishedWedding,
+  editWedding,
+  getPageHtml,
+  listDocuments,
+  listNotificationKinds,
+} from '../../support/invitations';
 
 const ENGAGEMENT = { type: 'engagement', title: 'Lễ ăn hỏi', date: '2027-10-30', time: '11:00' };
 const WISH = { authorName: 'Bác Hùng', text: 'Trăm năm hạnh phúc' };
@@ -22,7 +35,10 @@ function updateSettings(settings) {
 test('the page is kept out of search engines and shared caches', async () => {
   const { headers } = await requestSite(url);
 
-  expect(Object.fromEntries(headers)).toMatchObject({ 'x-robots-tag': 'noindex', 'cache-control': 'private, no-cache' });
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'x-robots-tag': 'noindex',
+    'cache-control': 'private, no-cache',
+  });
 });
 
 test('a truncated link gets a page that says what to do', async () => {
@@ -45,7 +61,10 @@ test('a link preview has the names and an address that serves the cover photo', 
 
 test('a personal link greets its guest and shows only their ceremonies', async () => {
   await editWedding(wedding, buildCreate('ceremonies', ENGAGEMENT, 'engagement'));
-  const guest = await addInvitedGuest(wedding, { salutation: 'Cô', attendance: { engagement: {} } });
+  const guest = await addInvitedGuest(wedding, {
+    salutation: 'Cô',
+    attendance: { engagement: {} },
+  });
 
   const html = await getPageHtml(guest.url);
 
@@ -70,7 +89,10 @@ test('a guest sees their table only once the couple allows it', async () => {
 
 describe('the calendar file', () => {
   async function getCalendarLines(fields) {
-    await editWedding(wedding, buildCreate('ceremonies', { ...ENGAGEMENT, ...fields }, 'engagement'));
+    await editWedding(
+      wedding,
+      buildCreate('ceremonies', { ...ENGAGEMENT, ...fields }, 'engagement'),
+    );
     await publishInvitation(owner, { projectId, fields: { ceremonyIds: ['engagement'] } });
     return (await (await requestSite(`${url}/calendar/engagement`)).text()).split('\r\n');
   }
@@ -80,7 +102,9 @@ describe('the calendar file', () => {
   });
 
   test('a venue cannot add a line of its own', async () => {
-    expect(await getCalendarLines({ venueName: 'Sen;\nSTATUS:CANCELLED' })).toContain('LOCATION:Sen\\;\\nSTATUS:CANCELLED');
+    expect(await getCalendarLines({ venueName: 'Sen;\nSTATUS:CANCELLED' })).toContain(
+      'LOCATION:Sen\\;\\nSTATUS:CANCELLED',
+    );
   });
 });
 
@@ -97,7 +121,11 @@ describe('gifts', () => {
 
   test('an uploaded image downloads unchanged', async () => {
     const imageId = await uploadPhoto(owner, 1);
-    await publishInvitation(owner, { projectId, fields: { giftMode: 'image' }, mediaIds: { giftImages: [imageId] } });
+    await publishInvitation(owner, {
+      projectId,
+      fields: { giftMode: 'image' },
+      mediaIds: { giftImages: [imageId] },
+    });
 
     const image = await (await requestSite(`${url}/gift-images/${imageId}`)).arrayBuffer();
 
@@ -127,7 +155,10 @@ describe('wishes', () => {
     await postForm(`${url}/wishes`, { ...WISH, deviceId: 'phone' });
     await postForm(`${url}/wishes`, { ...WISH, deviceId: 'phone' });
 
-    expect(await owner.call('invitation.getSummary', { projectId })).toEqual({ state: 'published', wishCount: 1 });
+    expect(await owner.call('invitation.getSummary', { projectId })).toEqual({
+      state: 'published',
+      wishCount: 1,
+    });
   });
 
   test('the next page continues where the card ended, also among wishes of the same instant', async () => {
@@ -144,10 +175,21 @@ describe('wishes', () => {
 });
 
 describe('uploads', () => {
-  const PHOTO = { kind: 'photo', mimeType: 'image/jpeg', byteSize: 1_000, width: 40, height: 30, hasPreview: false };
+  const PHOTO = {
+    kind: 'photo',
+    mimeType: 'image/jpeg',
+    byteSize: 1_000,
+    width: 40,
+    height: 30,
+    hasPreview: false,
+  };
 
   async function postJson(path, body, deviceId = 'phone') {
-    const init = { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) };
+    const init = {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    };
     return (await requestSite(`${url}${path}?device=${deviceId}`, init)).json();
   }
 
@@ -178,11 +220,15 @@ describe('uploads', () => {
 
     await postJson('/uploads/confirm', upload);
 
-    expect(await listDocuments('albumItems')).toMatchObject([{ id: upload.mediaId, guestName: 'Bác Hùng', isApproved: false }]);
+    expect(await listDocuments('albumItems')).toMatchObject([
+      { id: upload.mediaId, guestName: 'Bác Hùng', isApproved: false },
+    ]);
     expect(await listNotificationKinds(owner)).toEqual(['guestUpload']);
   });
 
   test('another device cannot confirm the upload', async () => {
-    expect(await postJson('/uploads/confirm', await sendPhoto(), 'other')).toMatchObject({ code: 'notFound' });
+    expect(await postJson('/uploads/confirm', await sendPhoto(), 'other')).toMatchObject({
+      code: 'notFound',
+    });
   });
 });

@@ -7,11 +7,17 @@ import { addInvitedGuest, createPublishedWedding } from '../../support/invitatio
 let wedding;
 
 beforeAll(async () => {
-  wedding = await createPublishedWedding({ ...SAMPLE_CONTENT, bride: { ...SAMPLE_CONTENT.bride, fullName: 'Đặng Thị Thủy' } });
+  wedding = await createPublishedWedding({
+    ...SAMPLE_CONTENT,
+    bride: { ...SAMPLE_CONTENT.bride, fullName: 'Đặng Thị Thủy' },
+  });
 });
 
 async function createPdf(guests) {
-  const { base64 } = await wedding.owner.call('invitation.createPdf', { projectId: wedding.projectId, guestIds: guests.map(({ guestId }) => guestId) });
+  const { base64 } = await wedding.owner.call('invitation.createPdf', {
+    projectId: wedding.projectId,
+    guestIds: guests.map(({ guestId }) => guestId),
+  });
   return Buffer.from(base64, 'base64');
 }
 
@@ -27,7 +33,9 @@ test.each(themeIdSchema.options)('Vietnamese names read back from the %s card', 
 test('the general card is one A5 page', async () => {
   const document = await PDFDocument.load((await createPdf([])).toString('base64'));
 
-  expect(document.getPages().map(page => [page.getWidth(), page.getHeight()])).toEqual([PageSizes.A5]);
+  expect(document.getPages().map(page => [page.getWidth(), page.getHeight()])).toEqual([
+    PageSizes.A5,
+  ]);
 });
 
 test('the QR code of the general card decodes to the general link', async () => {
@@ -35,10 +43,16 @@ test('the QR code of the general card decodes to the general link', async () => 
 });
 
 test('each guest gets a page with their own link', async () => {
-  const guests = [await addInvitedGuest(wedding), await addInvitedGuest(wedding, { name: 'Lê Văn An 🎉' })];
+  const guests = [
+    await addInvitedGuest(wedding),
+    await addInvitedGuest(wedding, { name: 'Lê Văn An 🎉' }),
+  ];
 
   const pdf = await createPdf(guests);
 
-  expect(readPdfPages(pdf)).toEqual([expect.stringContaining('Nguyễn Thị Hường'), expect.stringContaining('Lê Văn An\n')]);
+  expect(readPdfPages(pdf)).toEqual([
+    expect.stringContaining('Nguyễn Thị Hường'),
+    expect.stringContaining('Lê Văn An\n'),
+  ]);
   expect(await decodeQrCode(renderPdfPage(pdf, 2))).toBe(guests[1].url);
 });

@@ -7,7 +7,14 @@ import { executeOperation } from '../../../functions/src/executeOperation';
 import { invitationArea } from '../../../functions/src/invitation';
 import { HOUR_MS } from '../../../src/domain/dates';
 import { createId } from '../../../src/domain/ids';
-import { createPublishedWedding, getPageHtml, listDocuments, listGuests, listNotificationKinds, postReply } from '../../support/invitations';
+import {
+  createPublishedWedding,
+  getPageHtml,
+  listDocuments,
+  listGuests,
+  listNotificationKinds,
+  postReply,
+} from '../../support/invitations';
 
 let wedding, owner, projectId;
 
@@ -23,7 +30,8 @@ async function createMember(role) {
 }
 
 async function createPreviewUrl() {
-  return (await owner.call('invitationLink.createPreview', { projectId, previewId: createId() })).url;
+  return (await owner.call('invitationLink.createPreview', { projectId, previewId: createId() }))
+    .url;
 }
 
 async function isMediaStored(mediaId) {
@@ -32,18 +40,35 @@ async function isMediaStored(mediaId) {
 
 test('registration, publishing and an RSVP work with none of the four services', async () => {
   const overrides = { services: {} };
-  const caller = { ...owner.caller, userId: createId() };
-  const callOperation = (operation, input) => executeOperation(createServerContext(overrides), caller, { operation, input });
+  const { uid } = await createServerContext().auth.createUser({
+    email: 'no.services@haiho.example',
+  });
+  const caller = { ...owner.caller, userId: uid };
+  const callOperation = (operation, input) =>
+    executeOperation(createServerContext(overrides), caller, { operation, input });
   const project = { projectId: createId() };
 
-  await callOperation('account.register', { displayName: 'Quân', username: 'no.services', birthDate: '1996-04-12', hasAcceptedTerms: true, language: 'vi' });
-  const { records } = await callOperation('project.create', { ...project, title: 'Quân & Hà', weddingDate: wedding.weddingDate, receptionTitle: 'Tiệc cưới' });
+  await callOperation('account.register', {
+    displayName: 'Quân',
+    username: 'no.services',
+    birthDate: '1996-04-12',
+    hasAcceptedTerms: true,
+    language: 'vi',
+  });
+  const { records } = await callOperation('project.create', {
+    ...project,
+    title: 'Quân & Hà',
+    weddingDate: wedding.weddingDate,
+    receptionTitle: 'Tiệc cưới',
+  });
   const { url } = await callOperation('invitation.publish', project);
   const receptionId = records.find(({ collection }) => collection === 'ceremonies').record.id;
   await postReply({ url, receptionId }, { headcount: 3 }, overrides);
 
   expect((await requestSite(url, undefined, overrides)).status).toBe(200);
-  expect(await listGuests(project)).toMatchObject([{ attendance: { [receptionId]: { rsvp: 'yes', headcount: 3 } } }]);
+  expect(await listGuests(project)).toMatchObject([
+    { attendance: { [receptionId]: { rsvp: 'yes', headcount: 3 } } },
+  ]);
 });
 
 test('guests see an edit only after it is published, at the same link', async () => {
@@ -56,7 +81,10 @@ test('guests see an edit only after it is published, at the same link', async ()
 
 test('saving one step keeps the other steps', async () => {
   await owner.call('invitation.saveDraft', { projectId, fields: { story: 'Chuyến tàu Tết' } });
-  const { draft } = await owner.call('invitation.saveDraft', { projectId, fields: { themeId: 'lotus' } });
+  const { draft } = await owner.call('invitation.saveDraft', {
+    projectId,
+    fields: { themeId: 'lotus' },
+  });
 
   expect(draft).toMatchObject({ story: 'Chuyến tàu Tết', themeId: 'lotus' });
 });
@@ -81,7 +109,9 @@ test('a preview link takes no reply', async () => {
 });
 
 test('a preview link expires', async () => {
-  const response = await requestSite(await createPreviewUrl(), undefined, { now: Date.now() + 2 * HOUR_MS });
+  const response = await requestSite(await createPreviewUrl(), undefined, {
+    now: Date.now() + 2 * HOUR_MS,
+  });
 
   expect(response.status).toBe(404);
 });
@@ -107,7 +137,10 @@ test('a removed photo is deleted only once guests no longer see it', async () =>
 test('both partners are told when the bank details change', async () => {
   const partner = await createMember('partner');
 
-  await owner.call('invitation.saveDraft', { projectId, fields: { giftAccounts: SAMPLE_CONTENT.giftAccounts } });
+  await owner.call('invitation.saveDraft', {
+    projectId,
+    fields: { giftAccounts: SAMPLE_CONTENT.giftAccounts },
+  });
 
   expect(await listNotificationKinds(owner)).toEqual(['bankDetailsChanged']);
   expect(await listNotificationKinds(partner)).toEqual(['bankDetailsChanged']);
@@ -137,12 +170,18 @@ test('a stranger cannot read the invitation', async () => {
 });
 
 test('the data export of the owner holds the invitation', async () => {
-  expect(await invitationArea.exportUserData(createServerContext(), owner.id)).toMatchObject({ invitations: [{ projectId, published: { groom: { shortName: 'Minh Quân' } } }] });
+  expect(await invitationArea.exportUserData(createServerContext(), owner.id)).toMatchObject({
+    invitations: [{ projectId, published: { groom: { shortName: 'Minh Quân' } } }],
+  });
 });
 
 test('deleting the project deletes its invitation and links', async () => {
   await owner.call('project.delete', { projectId });
 
-  expect(await listDocuments('invitations')).not.toContainEqual(expect.objectContaining({ id: projectId }));
-  expect(await listDocuments('invitationLinks')).not.toContainEqual(expect.objectContaining({ projectId }));
+  expect(await listDocuments('invitations')).not.toContainEqual(
+    expect.objectContaining({ id: projectId }),
+  );
+  expect(await listDocuments('invitationLinks')).not.toContainEqual(
+    expect.objectContaining({ projectId }),
+  );
 });

@@ -1,7 +1,17 @@
 import { range } from 'es-toolkit';
 import { publishInvitation, requestSite } from '../../../dev/sample/invitations';
 import { buildCreate, buildDelete, buildUpdate } from '../../../src/domain/edits/mutations';
-import { addGuestAtFullTable, addInvitedGuest, createPublishedWedding, editWedding, getPageHtml, listDocuments, listGuests, listNotificationKinds, postReply } from '../../support/invitations';
+import {
+  addGuestAtFullTable,
+  addInvitedGuest,
+  createPublishedWedding,
+  editWedding,
+  getPageHtml,
+  listDocuments,
+  listGuests,
+  listNotificationKinds,
+  postReply,
+} from '../../support/invitations';
 
 const deviceId = 'the-only-phone';
 let wedding, owner, projectId, receptionId;
@@ -19,14 +29,18 @@ describe('the general link', () => {
   test('a reply adds a guest marked as coming from the invitation', async () => {
     await postReply(wedding, { name: ' Lê Văn An '.normalize('NFD'), note: 'Ăn chay' });
 
-    expect(await listGuests(wedding)).toMatchObject([{ name: 'Lê Văn An', note: 'Ăn chay', source: 'invitation' }]);
+    expect(await listGuests(wedding)).toMatchObject([
+      { name: 'Lê Văn An', note: 'Ăn chay', source: 'invitation' },
+    ]);
   });
 
   test('a second reply from the same device updates the first', async () => {
     await postReply(wedding, { deviceId, name: 'An' });
     await postReply(wedding, { deviceId, name: 'Lê Văn An', rsvp: 'no' });
 
-    expect(await listGuests(wedding)).toMatchObject([{ name: 'Lê Văn An', attendance: { [receptionId]: { rsvp: 'no' } } }]);
+    expect(await listGuests(wedding)).toMatchObject([
+      { name: 'Lê Văn An', attendance: { [receptionId]: { rsvp: 'no' } } },
+    ]);
   });
 
   test('a double tap adds one guest', async () => {
@@ -38,7 +52,10 @@ describe('the general link', () => {
   test('a changed reply keeps the name and note that the planners wrote', async () => {
     await postReply(wedding, { deviceId });
     const [guest] = await listGuests(wedding);
-    await editWedding(wedding, buildUpdate('guests', guest, { name: 'An (lớp 12)', note: 'Cần xe đón' }));
+    await editWedding(
+      wedding,
+      buildUpdate('guests', guest, { name: 'An (lớp 12)', note: 'Cần xe đón' }),
+    );
 
     await postReply(wedding, { deviceId, note: 'Đến muộn' });
 
@@ -66,7 +83,13 @@ describe('the general link', () => {
     expect(await owner.call('invitationReply.listHistory', { projectId, guestId })).toHaveLength(2);
   });
 
-  test.each([{ name: ' ' }, { rsvp: 'none' }, { headcount: 0 }, { headcount: 11 }, { headcount: 1.5 }])('a reply with %j is refused, and the form keeps the note', async values => {
+  test.each([
+    { name: ' ' },
+    { rsvp: 'none' },
+    { headcount: 0 },
+    { headcount: 11 },
+    { headcount: 1.5 },
+  ])('a reply with %j is refused, and the form keeps the note', async values => {
     const response = await postReply(wedding, { note: 'Ăn chay', ...values });
 
     expect(response.status).toBe(400);
@@ -75,7 +98,14 @@ describe('the general link', () => {
   });
 
   test('an answer for a ceremony that the link does not show is refused', async () => {
-    await editWedding(wedding, buildCreate('ceremonies', { type: 'engagement', title: 'Ăn hỏi', date: wedding.weddingDate, time: '08:00' }, 'private'));
+    await editWedding(
+      wedding,
+      buildCreate(
+        'ceremonies',
+        { type: 'engagement', title: 'Ăn hỏi', date: wedding.weddingDate, time: '08:00' },
+        'private',
+      ),
+    );
 
     expect((await postReply({ ...wedding, receptionId: 'private' })).status).toBe(400);
   });
@@ -83,7 +113,12 @@ describe('the general link', () => {
   test('documents that members read hold no device id', async () => {
     await postReply(wedding, { deviceId });
 
-    expect(JSON.stringify([await listGuests(wedding), await listDocuments(`projects/${projectId}/replies`)])).not.toContain(deviceId);
+    expect(
+      JSON.stringify([
+        await listGuests(wedding),
+        await listDocuments(`projects/${projectId}/replies`),
+      ]),
+    ).not.toContain(deviceId);
   });
 });
 
@@ -126,7 +161,9 @@ describe('a personal link', () => {
 
     await postReply({ url, receptionId }, { headcount: 3 });
 
-    expect(await listAttendances()).toMatchObject([{ headcount: 3, tableId: null, wasUnseated: true }]);
+    expect(await listAttendances()).toMatchObject([
+      { headcount: 3, tableId: null, wasUnseated: true },
+    ]);
     expect(await listNotificationKinds(owner)).toEqual(['partyUnseated', 'rsvp']);
   });
 
@@ -147,7 +184,9 @@ describe('a personal link', () => {
     await owner.call('invitationLink.revokePersonal', { projectId, guestId });
 
     const renewed = await owner.call('invitationLink.getPersonal', { projectId, guestId });
-    const responses = await Promise.all([url, duplicate.url, renewed.url].map(link => requestSite(link)));
+    const responses = await Promise.all(
+      [url, duplicate.url, renewed.url].map(link => requestSite(link)),
+    );
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 200]);
   });
 

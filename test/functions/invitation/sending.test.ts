@@ -4,7 +4,12 @@ import { toVietnamDate } from '../../../src/domain/dates';
 import { createId } from '../../../src/domain/ids';
 import { DAILY_SEND_LIMITS } from '../../../src/domain/invitation/sending';
 import { createRandomPhone, getInboxMessages } from '../../support/inbox';
-import { addInvitedGuest, createPublishedWedding, listDocuments, listGuests } from '../../support/invitations';
+import {
+  addInvitedGuest,
+  createPublishedWedding,
+  listDocuments,
+  listGuests,
+} from '../../support/invitations';
 
 let wedding, owner, guest, phone;
 
@@ -22,7 +27,11 @@ function setConfirmedEmail(confirmedEmail) {
 
 async function sendInvitations(guests, input = {}, overrides = {}) {
   const guestIds = guests.map(({ guestId }) => guestId);
-  const results = await owner.call('invitation.send', { projectId: wedding.projectId, requestId: createId(), channel: 'sms', guestIds, ...input }, overrides);
+  const results = await owner.call(
+    'invitation.send',
+    { projectId: wedding.projectId, requestId: createId(), channel: 'sms', guestIds, ...input },
+    overrides,
+  );
   return results.map(({ status }) => status);
 }
 
@@ -39,17 +48,28 @@ test('a mail names the couple, and replies go to the sender', async () => {
 
   await sendInvitations([await addInvitedGuest(wedding, { email })], { channel: 'mail' });
 
-  expect(await getInboxMessages(email)).toMatchObject([{ subject: 'Thiệp cưới Minh Quân & Thu Hà', replyTo: owner.email }]);
+  expect(await getInboxMessages(email)).toMatchObject([
+    { subject: 'Thiệp cưới Minh Quân & Thu Hà', replyTo: owner.email },
+  ]);
 });
 
 test('each guest has a result, and only those who were reached are marked as sent', async () => {
-  const guests = [guest, await addInvitedGuest(wedding), await addInvitedGuest(wedding, { phone: createRandomPhone() })];
-  const sms = { sendSms: ({ to }) => (to === phone ? Promise.resolve() : Promise.reject(new Error('Rejected by the provider'))) };
+  const guests = [
+    guest,
+    await addInvitedGuest(wedding),
+    await addInvitedGuest(wedding, { phone: createRandomPhone() }),
+  ];
+  const sms = {
+    sendSms: ({ to }) =>
+      to === phone ? Promise.resolve() : Promise.reject(new Error('Rejected by the provider')),
+  };
 
   const statuses = await sendInvitations(guests, {}, { services: { sms } });
 
   expect(statuses).toEqual(['sent', 'noContact', 'failed']);
-  expect((await listGuests(wedding)).filter(({ invitationSentAt }) => invitationSentAt)).toMatchObject([{ id: guest.guestId }]);
+  expect(
+    (await listGuests(wedding)).filter(({ invitationSentAt }) => invitationSentAt),
+  ).toMatchObject([{ id: guest.guestId }]);
 });
 
 test('a retried request sends nothing twice', async () => {
@@ -60,7 +80,9 @@ test('a retried request sends nothing twice', async () => {
 });
 
 test('sending stops at the daily limit', async () => {
-  await createServerContext().db.doc(`sendQuotas/${owner.id}_sms_${toVietnamDate(Date.now())}`).set({ usedCount: DAILY_SEND_LIMITS.sms - 1 });
+  await createServerContext()
+    .db.doc(`sendQuotas/${owner.id}_sms_${toVietnamDate(Date.now())}`)
+    .set({ usedCount: DAILY_SEND_LIMITS.sms - 1 });
   const secondGuest = await addInvitedGuest(wedding, { phone: createRandomPhone() });
 
   expect(await sendInvitations([guest, secondGuest])).toEqual(['sent', 'dailyLimit']);
@@ -73,7 +95,9 @@ test('an unconfirmed sender is refused', async () => {
 });
 
 test('without an SMS service the feature is unavailable', async () => {
-  await expect(sendInvitations([guest], {}, { services: {} })).rejects.toThrow('serviceUnavailable');
+  await expect(sendInvitations([guest], {}, { services: {} })).rejects.toThrow(
+    'serviceUnavailable',
+  );
 });
 
 test('deleting the sender’s data deletes their quota', async () => {
