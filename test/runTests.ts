@@ -7,7 +7,6 @@ import { serveProductionApp } from '../dev/launcher/browserApp';
 import { runWithCleanup } from '../dev/launcher/runWithCleanup';
 
 const ALL_SUITES = ['domain', 'screens', 'rules', 'functions', 'e2e'];
-const OFFLINE_SUITES = ['domain', 'screens'];
 
 const isAttached = process.argv.includes('--attach');
 const [suite, ...runnerArguments] = process.argv
@@ -21,7 +20,7 @@ await runWithCleanup(async addCleanup => {
   if (suite && !ALL_SUITES.includes(suite)) {
     throw new Error(`Unknown suite "${suite}"; expected one of ${ALL_SUITES.join(', ')}`);
   }
-  if (!isAttached && !OFFLINE_SUITES.includes(suite)) {
+  if (!isAttached && suite !== 'domain') {
     await startBackend(addCleanup);
   }
   const results = [];

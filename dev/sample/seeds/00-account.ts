@@ -1,12 +1,20 @@
 import type { SampleData } from '../seedSampleData';
 
+const PATHS = {
+  Me: '/me',
+  Settings: '/settings',
+  ConfirmEmail: '/settings/confirm-email',
+  ChangePassword: '/settings/password',
+  NotificationSettings: '/settings/notifications',
+  DeleteAccount: '/settings/delete-account',
+  CommunityRules: '/legal/rules',
+  PrivacyNotice: '/legal/privacy',
+  Notifications: '/notifications',
+  Projects: '/projects',
+  NewProject: '/new-project',
+  SyncStatus: '/sync',
+};
+
 export async function seedArea({ screens }: SampleData): Promise<void> {
-  screens.push(
-    { name: 'ConfirmEmail', path: '/settings/confirm-email', person: 'yen' },
-    { name: 'Me', path: '/me', person: 'quan' },
-    { name: 'Settings', path: '/settings', person: 'quan' },
-    { name: 'Projects', path: '/projects', person: 'quan' },
-    { name: 'NewProject', path: '/new-project', person: 'yen' },
-    { name: 'SyncStatus', path: '/sync', person: 'quan' },
-  );
+  Object.entries(PATHS).forEach(([name, path]) => screens.push({ name, path, person: 'quan' }));
 }

@@ -2,8 +2,8 @@ import { AppError } from '../../../src/domain/errors';
 import { areaHooks } from '../areas';
 import type { ServerContext } from '../core/context';
 import type { Handler } from '../core/serverArea';
-import { deleteMediaUnder } from '../media/attachments';
 import { getProject } from '../project/access';
+import { deleteDocumentTree } from './documentTree';
 
 export const deleteOwnProject: Handler<'project.delete'> = async (context, { projectId }) => {
   const project = await getProject(context, projectId);
@@ -19,11 +19,7 @@ export async function deleteProject(context: ServerContext, projectId: string): 
   await reference.update({ members: {}, memberIds: [] });
 
   await Promise.all(areaHooks.map(area => area.deleteProjectData?.(context, projectId)));
-  await deleteMediaUnder(context, reference.path);
-  for (const collection of await reference.listCollections()) {
-    await context.db.recursiveDelete(collection);
-  }
-  await reference.delete();
+  await deleteDocumentTree(context, reference.path);
 }
 
 export async function resumeProjectDeletions(context: ServerContext): Promise<void> {

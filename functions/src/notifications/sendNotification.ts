@@ -1,4 +1,4 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import type { User } from '../../../src/domain/account/user';
 import { MINUTE_MS } from '../../../src/domain/dates';
@@ -24,6 +24,8 @@ export type NotificationEvent = {
   subject?: string;
 };
 
+type NotificationKey = Pick<NotificationEvent, 'kind' | 'link'>;
+
 /** Further events of an unread notification push again only after a pause of this length. */
 const BURST_GAP_MS = 5 * MINUTE_MS;
 
@@ -47,6 +49,26 @@ export async function sendNotification(
   }
 }
 
+/** For a user who has seen the thing itself without going through the notification. */
+export async function markNotificationRead(
+  context: ServerContext,
+  userId: string,
+  key: NotificationKey,
+): Promise<void> {
+  const snapshot = await getNotificationReference(context, userId, key).get();
+  if (snapshot.get('isRead') === false) {
+    await snapshot.ref.update({ isRead: true });
+  }
+}
+
+function getNotificationReference(
+  { db }: ServerContext,
+  userId: string,
+  { kind, link }: NotificationKey,
+): DocumentReference {
+  return db.doc(`users/${userId}/notifications/${hashText(`${kind}${link}`)}`);
+}
+
 async function notifyRecipient(
   context: ServerContext,
   recipient: User,
@@ -56,9 +78,7 @@ async function notifyRecipient(
   if (actorId && (await hasMutedUser(context, recipient.id, actorId))) {
     return;
   }
-  const reference = context.db.doc(
-    `users/${recipient.id}/notifications/${hashText(`${kind}${link}`)}`,
-  );
+  const reference = getNotificationReference(context, recipient.id, event);
   const previous = parseDocument(await reference.get(), notificationSchema);
 
   // An increment instead of a transaction, which would abort under a burst of RSVPs.

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../ConfirmSheet';
 type DiscardGuardProps = {
   hasChanges: boolean;
   /** While true, leaving needs no confirmation, so that a save can navigate away. */
-  isSavingRef: RefObject<boolean>;
+  isSavingRef?: RefObject<boolean>;
 };
 
 /** Asks before the screen is left with unsaved input, by the header, a gesture or Android's back button. */
@@ -16,7 +16,7 @@ export function DiscardGuard({ hasChanges, isSavingRef }: DiscardGuardProps): Re
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data }) =>
-    isSavingRef.current ? navigation.dispatch(data.action) : setBlockedAction(data.action),
+    isSavingRef?.current ? navigation.dispatch(data.action) : setBlockedAction(data.action),
   );
 
   return (

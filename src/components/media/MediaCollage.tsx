@@ -6,6 +6,7 @@ import { AppText } from '../AppText';
 import { MediaTile } from './MediaTile';
 import { MediaViewer } from './MediaViewer';
 
+export const COLLAGE_ASPECT_RATIO = 1.4;
 const SIDE_TILE_COUNT = 2;
 
 /** One large tile and up to two small ones, the last with a count of the rest. Opens the viewer. */
@@ -49,7 +50,7 @@ const styles = StyleSheet.create({
   collage: {
     flexDirection: 'row',
     gap: 3,
-    aspectRatio: 1.4,
+    aspectRatio: COLLAGE_ASPECT_RATIO,
     borderRadius: radii.md,
     overflow: 'hidden',
   },

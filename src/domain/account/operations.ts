@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { OperationGroup } from '../operationDefinition';
 import { dateSchema, emptySchema, languageSchema, nameSchema } from '../schemas';
 import { codeSchema } from './credentials';
+import { feedbackSchema } from './rating';
 import { usernameSchema } from './user';
 
 export type AccountErrorCode =
@@ -36,6 +37,7 @@ export const registrationOperations = {
 
 export const accountOperations = {
   'account.requestEmailCode': { input: emptySchema, output: z.void() },
+  'account.sendFeedback': { input: feedbackSchema, output: z.void() },
   'account.confirmEmail': { input: z.object({ code: codeSchema }), output: z.void() },
   'account.correctBirthDate': { input: z.object({ birthDate: dateSchema }), output: z.void() },
 } satisfies OperationGroup;

@@ -1,10 +1,21 @@
 import { z } from 'zod';
+import { MINUTE_MS } from '../dates';
 import type { OperationGroup } from '../operationDefinition';
 import { projectIdInputSchema } from '../project/operations';
+import { emptySchema } from '../schemas';
 
-export type LifecycleErrorCode = never;
+export type LifecycleErrorCode = 'recentSignInNeeded';
+
+export const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
+const timeoutMs = 2 * MINUTE_MS;
 
 /** Operations that export or delete data across all areas. */
 export const lifecycleOperations = {
-  'project.delete': { input: projectIdInputSchema, output: z.void(), timeoutMs: 120_000 },
+  'project.delete': { input: projectIdInputSchema, output: z.void(), timeoutMs },
+  'account.exportData': {
+    input: emptySchema,
+    output: z.object({ fileName: z.string(), mimeType: z.string(), base64: z.string() }),
+    timeoutMs,
+  },
+  'account.delete': { input: emptySchema, output: z.void(), timeoutMs },
 } satisfies OperationGroup;

@@ -26,6 +26,8 @@ export type Uploads = {
   mediaIds: string[];
   /** False while any item is uploading or has failed. */
   isReady: boolean;
+  /** True once an item has been added or removed. */
+  hasChanges: boolean;
   /** Throws when no further file can be added. */
   assertCanAdd(): void;
   addFiles(files: LocalMedia[]): void;
@@ -87,6 +89,7 @@ export function useUploads(
     maxCount,
     mediaIds: items.filter(item => item.status === 'ready').map(item => item.id),
     isReady: items.every(item => item.status === 'ready'),
+    hasChanges: items.length !== initialMedia.length || items.some(item => item.file),
 
     assertCanAdd() {
       if (!services.mediaStore) {

@@ -3,7 +3,14 @@ import { lock } from './lock';
 import { settings } from './settings';
 import { signIn } from './signIn';
 
-export const accountMessages = { signIn, settings, legal, lock };
+const rating = {
+  title: { vi: 'Bạn thấy Hai Họ thế nào?', en: 'How do you like Hai Họ?' },
+  comment: { vi: 'Góp ý cho chúng tôi (không bắt buộc)', en: 'Anything to add? (optional)' },
+  notNow: { vi: 'Để sau', en: 'Not now' },
+  thanks: { vi: 'Cảm ơn bạn đã góp ý', en: 'Thank you for your feedback' },
+};
+
+export const accountMessages = { signIn, settings, legal, lock, rating };
 
 export const accountErrors = {
   invalidPhone: { vi: 'Số điện thoại chưa đúng.', en: 'This is not a valid phone number.' },

@@ -1,0 +1,82 @@
+import { fork } from 'node:child_process';
+import { act, screen } from '@testing-library/react-native';
+import { delay, noop } from 'es-toolkit';
+import { createId } from '../../src/domain/ids';
+import { i18n } from '../../src/i18n';
+import { areaRoutes } from '../../src/navigation/routes';
+import { renderApp } from './support/renderApp';
+
+const TAB_NAMES = ['Feed', 'Discover', 'Projects', 'Chats', 'Me'];
+const SEED_TIMEOUT_MS = 300_000;
+
+const pendingRequests = new Map();
+let backend, sampleScreens;
+
+function callBackend(method, ...parameters) {
+  return new Promise((resolve, reject) => {
+    const requestId = createId();
+    pendingRequests.set(requestId, ({ result, error }) =>
+      error ? reject(error) : resolve(result),
+    );
+    backend.send({ requestId, method, parameters });
+  });
+}
+
+beforeAll(async () => {
+  backend = fork('test/screens/support/sampleBackend.ts', {
+    execArgv: ['--import', 'tsx'],
+    env: { ...process.env, HAIHO_PROJECT_ID: `demo-${createId().toLowerCase()}` },
+  });
+  backend.on('message', response => {
+    pendingRequests.get(response.requestId)(response);
+    pendingRequests.delete(response.requestId);
+  });
+  sampleScreens = (await callBackend('seedSampleData')).screens;
+}, SEED_TIMEOUT_MS);
+
+afterAll(() => backend.kill());
+
+function createSampleApi(userId) {
+  // The sync cursor's filter is left out, because a Date does not survive JSON and the cache is empty.
+  const fetchItems = async ({ parseItem, filters = [], ...source }) =>
+    (
+      await callBackend('readSource', {
+        ...source,
+        filters: filters.filter(([, , value]) => !(value instanceof Date)),
+      })
+    ).map(data => parseItem(data));
+  return {
+    watchIdentity: listener => listener({ userId, email: `${userId}@haiho.example`, phone: null }),
+    hasModeratorRole: async () => false,
+    callOperation: (operation, input) => callBackend('callOperation', userId, operation, input),
+    fetchItems,
+    watchItems(source, observer) {
+      fetchItems(source).then(items => observer.onItems(items, items));
+      return noop;
+    },
+  };
+}
+
+async function waitForIdleBackend() {
+  let idleCount = 0;
+  while (idleCount < 3) {
+    await act(() => delay(20));
+    idleCount = pendingRequests.size === 0 ? idleCount + 1 : 0;
+  }
+}
+
+test.each([...TAB_NAMES, ...Object.keys(areaRoutes)])(
+  '%s renders the sample data on React Native',
+  async name => {
+    const sample = sampleScreens.find(entry => entry.name === name);
+    const failureTitles = ['common.crashTitle', 'common.loadFailed', 'common.notAvailable'].map(
+      key => i18n.t(key),
+    );
+
+    await renderApp(sample.path, createSampleApi(sample.person));
+    await waitForIdleBackend();
+
+    expect(failureTitles.filter(title => screen.queryByText(title))).toEqual([]);
+    expect(screen.getAllByRole('heading')).not.toEqual([]);
+  },
+);

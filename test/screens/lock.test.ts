@@ -1,0 +1,102 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakeApi, pressElement, renderApp, setAppState } from './support/renderApp';
+
+const SECRET_TEXT = 'Tối nay gặp nhé';
+const MATCH_CHAT = {
+  id: 'match',
+  kind: 'match',
+  title: '',
+  link: null,
+  memberIds: ['quan', 'chau'],
+  members: {
+    quan: { displayName: 'Quân', unreadCount: 0 },
+    chau: { displayName: 'Châu', unreadCount: 0 },
+  },
+  invitedIds: [],
+  messageCount: 1,
+  lastMessage: { senderId: 'chau', text: SECRET_TEXT },
+  updatedAt: 0,
+};
+const MESSAGE = {
+  id: 'm',
+  sequence: 1,
+  senderId: 'chau',
+  senderName: 'Châu',
+  text: SECRET_TEXT,
+  media: [],
+  sentAt: 0,
+};
+
+function createLockedApi() {
+  return createFakeApi({
+    settings: { isLockEnabled: true },
+    documents: { conversations: [MATCH_CHAT], 'conversations/match/messages': [MESSAGE] },
+  });
+}
+
+function queryProtectedText() {
+  return screen.queryAllByText(new RegExp(`${SECRET_TEXT}|Châu`), { includeHiddenElements: true });
+}
+
+test.each([
+  ['cancelled', /Nội dung đang khóa/],
+  ['failed', /Chưa xác minh được/],
+  ['noPasscode', /chưa có khóa màn hình/],
+])('a match chat stays locked after the result %s', async (result, expectedText) => {
+  await renderApp('/chats/match', createLockedApi(), { requestUnlock: async () => result });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(queryProtectedText()).toEqual([]);
+});
+
+test('a match chat that a notification opens is locked', async () => {
+  const onNotificationPress = jest.fn();
+  await renderApp('/me', createLockedApi(), {
+    requestUnlock: async () => 'cancelled',
+    onNotificationPress,
+  });
+
+  await act(async () => onNotificationPress.mock.lastCall[0]('/chats/match'));
+
+  expect(await screen.findByText('Nội dung đang khóa')).toBeOnTheScreen();
+  expect(queryProtectedText()).toEqual([]);
+});
+
+test('the chat list leaves out match chats while locked', async () => {
+  await renderApp('/chats', createLockedApi());
+
+  expect(await screen.findByText('Một số cuộc trò chuyện đang khóa.')).toBeOnTheScreen();
+  expect(queryProtectedText()).toEqual([]);
+});
+
+test('the dating screen requests nothing while locked', async () => {
+  const api = createLockedApi();
+  await renderApp('/dating', api, { requestUnlock: async () => 'cancelled' });
+
+  expect(await screen.findByText('Nội dung đang khóa')).toBeOnTheScreen();
+  expect(api.callOperation).not.toHaveBeenCalledWith(
+    expect.stringMatching(/^(dating|introduction)/),
+    expect.anything(),
+  );
+});
+
+test('content locks again when the app goes to the background', async () => {
+  await renderApp('/chats/match', createLockedApi(), { requestUnlock: async () => 'passed' });
+  await screen.findByText(SECRET_TEXT);
+
+  await setAppState('background');
+
+  expect(screen.queryByText(SECRET_TEXT)).toBeNull();
+});
+
+test.each([
+  ['cancelled', []],
+  ['passed', [['users/quan', { 'settings.isLockEnabled': false }]]],
+])('switching the lock off after the result %s', async (result, expectedWrites) => {
+  const api = createLockedApi();
+  await renderApp('/settings', api, { requestUnlock: async () => result });
+
+  await pressElement('switch', /Khóa sinh trắc học/);
+
+  expect(api.updateDocument.mock.calls).toEqual(expectedWrites);
+});
