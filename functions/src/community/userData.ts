@@ -13,11 +13,14 @@ import { deleteGroupData } from './channels/groups';
 import { changeMembership } from './channels/memberships';
 import { changeFollow, deletePageData } from './channels/pages';
 import { deleteComments } from './comments/writeComments';
+import { tryConditionalWrite } from './conditionalWrite';
 import { listRequestUserIds } from './friends';
 import { deleteMarkers } from './markers';
 import { removeLike } from './posts/likes';
 import { deleteMatchingPosts } from './posts/postDeletion';
 import { getGraphReference, getSocialGraph, removeAllEdges } from './socialGraph';
+
+const CHANNEL_COVER_PATH = /^((?:groups|pages)\/[^/]+)\/cover$/;
 
 type UserQueries = Record<'posts' | 'comments' | 'likes' | 'memberships', Query>;
 
@@ -64,6 +67,7 @@ export async function deleteUserData(context: ServerContext, userId: string): Pr
   await Promise.all([
     deleteDocuments(requests.where('senderId', '==', userId)),
     deleteDocuments(requests.where('recipientId', '==', userId)),
+    deleteUploadedCovers(context, userId),
     deleteMarkers(context, 'user', [userId]),
     removeAllEdges(context, 'friendIds', userId),
     removeAllEdges(context, 'blockedIds', userId),
@@ -111,6 +115,22 @@ async function deleteUserContent(context: ServerContext, userId: string): Promis
     .where('mentionedUserId', '==', userId)
     .get();
   await Promise.all(mentions.docs.map(comment => comment.ref.update({ mentionedUserId: null })));
+}
+
+/** A channel that outlasts the user loses a cover that they uploaded. */
+async function deleteUploadedCovers(context: ServerContext, userId: string): Promise<void> {
+  const uploads = await context.db
+    .collection('media')
+    .where('uploaderId', '==', userId)
+    .select('ownerPath')
+    .get();
+  for (const upload of uploads.docs) {
+    const [coverPath, channelPath] = CHANNEL_COVER_PATH.exec(upload.get('ownerPath') ?? '') ?? [];
+    if (coverPath && channelPath) {
+      await tryConditionalWrite(context.db.doc(channelPath).update({ cover: null }));
+      await deleteAttachedMedia(context, coverPath);
+    }
+  }
 }
 
 /** A Page without another admin is deleted. */
