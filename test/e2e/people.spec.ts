@@ -70,21 +70,24 @@ test('a user edits their name, bio, audience and avatar', async ({ openApp }) =>
   });
 });
 
-test('a post is reported and hidden from its menu, and unhidden from the hidden list', async ({
-  openApp,
-}) => {
-  const [author, reader] = await Promise.all([createAccount(), createAccount()]);
-  await makeFriends(author, reader);
-  const postId = await createPost(author, { text: 'Vay tiền cưới lãi thấp', audience: 'friends' });
-  const page = await openApp(reader, `/posts/${postId}`);
+test('a profile is reported from its menu', async ({ openApp }) => {
+  const [reportedUser, reporter] = await Promise.all([createAccount(), createAccount()]);
+  const page = await openApp(reporter, `/people/${reportedUser.id}`);
 
-  await pressButton(page, /^Tùy chọn: Bài viết/);
+  await pressButton(page, `Tùy chọn: ${reportedUser.displayName}`);
   await pressButton(page, 'Báo cáo');
   await page.getByRole('radio', { name: 'Lừa đảo' }).click();
   await pressButton(page, 'Gửi báo cáo');
-  await expect(getText(page, 'Đã gửi báo cáo')).toBeVisible();
 
-  await getButton(page, /^Tùy chọn: Bài viết/).press('Enter');
+  await expect(getText(page, 'Đã gửi báo cáo')).toBeVisible();
+});
+
+test('a post is hidden from its menu, and unhidden from the hidden list', async ({ openApp }) => {
+  const [author, reader] = await Promise.all([createAccount(), createAccount()]);
+  const postId = await createPost(author, { text: 'Vay tiền cưới lãi thấp' });
+  const page = await openApp(reader, `/posts/${postId}`);
+
+  await pressButton(page, /^Tùy chọn: Bài viết/);
   await pressButton(page, 'Ẩn bài viết');
   await expect(getButton(page, 'Hoàn tác')).toBeVisible();
 
