@@ -15,7 +15,7 @@ const { resolve: resolvePackageFile } = createRequire(import.meta.url);
 /** Writes the invitation page's fonts and script, which Hosting serves as static files. */
 export async function writeHostingAssets(hostingDirectory: string): Promise<void> {
   for (const font of Object.values(WEB_FONTS)) {
-    for (const subset of FONT_SUBSETS) {
+    for (const subset of Object.keys(FONT_SUBSETS)) {
       const fileName = getFontFileName(font, subset);
       await cp(
         resolvePackageFile(`@fontsource/${font.packageName}/files/${fileName}`),

@@ -2,7 +2,7 @@ import type { Response as ExpressResponse } from 'express';
 import type { Request as FunctionRequest } from 'firebase-functions/https';
 import type { ServerContext } from '../core/context';
 
-const FORWARDED_HEADERS = ['content-type', 'cookie', 'user-agent'];
+const FORWARDED_HEADERS = ['accept-encoding', 'content-type', 'cookie', 'user-agent'];
 const MAX_BODY_BYTES = 100_000;
 
 /** Serves everything under `/i/`, by adapting the function's request to the Fetch API of the site. */

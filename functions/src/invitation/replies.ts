@@ -19,6 +19,7 @@ import type { ServerContext } from '../core/context';
 import { parseDocument } from '../core/documents';
 import { consumeRateLimit } from '../core/rateLimit';
 import { changeProject, createServerStamp } from '../project/changeProject';
+import { getRecentGuestCount } from './guestCount';
 import { resolveGuest } from './guests';
 import { notifyCouple, type Visit } from './visit';
 
@@ -119,12 +120,23 @@ async function saveReply(
   const reference = getReplyReference(context, visit, guestId);
   const previous = guest && parseDocument(await transaction.get(reference), replySchema);
 
+  const knownCounts = guest ? {} : { guests: await getRecentGuestCount(context, projectId) };
   const stamp = createServerStamp(context, null);
-  const { result: wasUnseated } = await changeProject(context, transaction, projectId, draft => {
-    applyMutations(draft, [buildReplyMutation({ guestId, guest, previous, reply: fields })], stamp);
-    const updated = draft.getEntity('guests', guestId);
-    return Boolean(guest && updated && hasLostSeats(guest, updated));
-  });
+  const { result: wasUnseated } = await changeProject(
+    context,
+    transaction,
+    projectId,
+    draft => {
+      applyMutations(
+        draft,
+        [buildReplyMutation({ guestId, guest, previous, reply: fields })],
+        stamp,
+      );
+      const updated = draft.getEntity('guests', guestId);
+      return Boolean(guest && updated && hasLostSeats(guest, updated));
+    },
+    knownCounts,
+  );
 
   const isChanged = !previous || !isEqual(replyFieldsSchema.parse(previous), fields);
   if (isChanged) {

@@ -1,5 +1,6 @@
 import { error as logError } from 'firebase-functions/logger';
 import { Hono } from 'hono';
+import { compress } from 'hono/compress';
 import { AppError, getErrorDetails } from '../../../../src/domain/errors';
 import { translateError } from '../../../../src/i18n';
 import { renderErrorPage } from '../page/errorPage';
@@ -27,6 +28,7 @@ const CONTENT_SECURITY_POLICY = [
 
 /** The public site. Its environment is the request's `ServerContext`. */
 export const invitationSite = new Hono<SiteEnvironment>({ strict: false })
+  .use(compress())
   .use(async (http, next) => {
     http.header('Cache-Control', 'private, no-cache');
     http.header('Content-Security-Policy', CONTENT_SECURITY_POLICY);

@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -27,7 +27,7 @@ const stepSchema = contentFieldsSchema.pick({ groom: true, bride: true, ceremony
 
 export function EventsStep({ builder }: StepProps): ReactElement {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
+  const navigation = useNavigation();
   const {
     projectId,
     invitation: { draft },
@@ -110,7 +110,7 @@ export function EventsStep({ builder }: StepProps): ReactElement {
         <Button
           variant="text"
           label={t('builder.editCeremonies')}
-          onPress={() => linkTo(`/projects/${projectId}/ceremonies`)}
+          onPress={() => navigation.navigate('Ceremonies', { projectId })}
         />
       </Section>
       {FAMILY_SIDES.map(renderFamily)}

@@ -1,4 +1,3 @@
-import unicodeRanges from '@fontsource/great-vibes/unicode.json';
 import { colord } from 'colord';
 import { uniq } from 'es-toolkit';
 import {
@@ -39,9 +38,9 @@ function getFontFamily(typeface: Typeface): string {
 }
 
 function createFontFaces(typeface: Typeface): string[] {
-  return FONT_SUBSETS.map(subset => {
+  return Object.entries(FONT_SUBSETS).map(([subset, unicodeRange]) => {
     const url = `${FONT_DIRECTORY}/${getFontFileName(WEB_FONTS[typeface], subset)}`;
-    return `@font-face{font-family:card-${typeface};font-display:swap;src:url(${url});unicode-range:${unicodeRanges[subset]}}`;
+    return `@font-face{font-family:card-${typeface};font-display:swap;src:url(${url});unicode-range:${unicodeRange}}`;
   });
 }
 
