@@ -1,11 +1,13 @@
 import { createServerContext } from '../serverContext';
 import { chunk } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
+import { listEntities } from '../../functions/src/project/access';
 import { addDays, toVietnamDate } from '../../src/domain/dates';
 import { MAX_MUTATIONS_PER_EDIT, type Mutation } from '../../src/domain/edits/edit';
 import { AppError } from '../../src/domain/errors';
 import { createId } from '../../src/domain/ids';
 import type { OperationInput } from '../../src/domain/operations';
+import type { CollectionName, Entity } from '../../src/domain/project/collections';
 import type { Role } from '../../src/domain/project/project';
 import type { Account } from './accounts';
 
@@ -49,6 +51,13 @@ export async function sendMutations(
       throw new AppError(refusal.code, refusal.params);
     }
   }
+}
+
+export function readEntities<Name extends Exclude<CollectionName, 'projects'>>(
+  projectId: string,
+  collection: Name,
+): Promise<Entity<Name>[]> {
+  return listEntities(createServerContext(), projectId, collection);
 }
 
 /** Writes a membership directly, skipping the invitation and its acceptance. */

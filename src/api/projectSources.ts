@@ -8,6 +8,9 @@ import {
 } from '../domain/project/collections';
 import type { DataSource } from './Api';
 
+/** A commit can become visible a little after its timestamp, so the cursor stays this far back. */
+export const CURSOR_MARGIN_MS = 10_000;
+
 export type CommittedRecord = { record: EntityRecord; committedAt: number };
 
 export function getProjectsSource(userId: string): DataSource<Project> {

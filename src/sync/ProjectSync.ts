@@ -1,7 +1,7 @@
 import { debounce, difference, groupBy, noop } from 'es-toolkit';
 import { z } from 'zod';
 import type { Api, Unsubscribe } from '../api/Api';
-import { getChangesSource, getProjectsSource } from '../api/projectSources';
+import { CURSOR_MARGIN_MS, getChangesSource, getProjectsSource } from '../api/projectSources';
 import { ProjectCache, type CollectionAddress } from '../db/ProjectCache';
 import { getAccountPrefix, readValue, writeValue } from '../db/storage';
 import {
@@ -27,8 +27,6 @@ import {
 import { ServerClock } from './ServerClock';
 import { watchWithRetry } from './watchWithRetry';
 
-/** A commit can become visible a little after its timestamp, so the cursor stays this far back. */
-export const CURSOR_MARGIN_MS = 10_000;
 const SAVE_DELAY_MS = 200;
 
 const projectListSchema = z.object({ projectIds: z.array(z.string()), lastSyncedAt: z.number() });

@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit';
-import { listEntities } from '../../../functions/src/project/access';
 import { DAY_MS } from '../../../src/domain/dates';
 import type { Mutation } from '../../../src/domain/edits/edit';
 import { buildCreate } from '../../../src/domain/edits/mutations';
@@ -7,10 +6,9 @@ import { buildProposalEdits, proposeSeating } from '../../../src/domain/planning
 import { getSeatingPlan } from '../../../src/domain/planning/seatingPlan';
 import type { Rsvp } from '../../../src/domain/project/guest';
 import type { Side } from '../../../src/domain/project/project';
-import { createServerContext } from '../../serverContext';
 import type { Account } from '../accounts';
 import { createRandom, generateGuests, pickItem } from '../guests';
-import { sendMutations } from '../projects';
+import { readEntities, sendMutations } from '../projects';
 
 type Reception = {
   ceremonyId: string;
@@ -53,11 +51,10 @@ export async function seedReception(
   );
   await sendMutations(host, projectId, [...newTables, ...buildGuests(reception)]);
 
-  const context = createServerContext();
   const { parties, tables } = getSeatingPlan(
     ceremonyId,
-    await listEntities(context, projectId, 'guests'),
-    await listEntities(context, projectId, 'tables'),
+    await readEntities(projectId, 'guests'),
+    await readEntities(projectId, 'tables'),
   );
   const proposal = proposeSeating(
     parties.filter(party => party.rsvp === 'yes'),

@@ -1,4 +1,3 @@
-import { listEntities } from '../../../functions/src/project/access';
 import { addDays, toVietnamDate } from '../../../src/domain/dates';
 import type { Mutation } from '../../../src/domain/edits/edit';
 import { buildCreate, buildUpdate } from '../../../src/domain/edits/mutations';
@@ -7,11 +6,10 @@ import { scheduleChecklist } from '../../../src/domain/planning/checklist';
 import { getJoinPath } from '../../../src/domain/planning/membership';
 import type { TaskStatus } from '../../../src/domain/project/task';
 import { getTranslator } from '../../../src/i18n';
-import { createServerContext } from '../../serverContext';
 import { uploadPhoto } from '../photos';
 import { buildSampleBudget } from '../planning/budget';
 import { seedReception } from '../planning/receptions';
-import { createProject, sendMutations } from '../projects';
+import { createProject, readEntities, sendMutations } from '../projects';
 import type { SampleData } from '../seedSampleData';
 
 const BRIDE_RECEPTION_ID = 'vu-quy';
@@ -110,7 +108,7 @@ async function buildCeremonies({ projectId, weddingDate }: SampleData): Promise<
     venueName: 'Tư gia nhà gái',
     venueAddress: 'Xóm 5, xã Kim Liên, Nghệ An',
   } as const;
-  const receptions = await listEntities(createServerContext(), projectId, 'ceremonies');
+  const receptions = await readEntities(projectId, 'ceremonies');
   return [
     buildCreate('ceremonies', {
       ...brideHome,

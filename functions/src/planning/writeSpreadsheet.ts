@@ -1,12 +1,12 @@
 import { clamp } from 'es-toolkit';
-import writeExcelFile, { type Cell } from 'write-excel-file/node';
+import writeExcelFile, { type Cell } from 'write-excel-file/universal';
 import type { ExportSheet } from '../../../src/domain/planning/spreadsheet';
 
 /** In characters. */
 const COLUMN_WIDTH = { min: 10, max: 50, padding: 2 };
 
-export function writeSpreadsheet(sheets: ExportSheet[]): Promise<Buffer> {
-  return writeExcelFile(
+export async function writeSpreadsheet(sheets: ExportSheet[]): Promise<Buffer> {
+  const blob = await writeExcelFile(
     sheets.map(({ name, header, rows }) => ({
       sheet: name,
       data: [
@@ -18,7 +18,8 @@ export function writeSpreadsheet(sheets: ExportSheet[]): Promise<Buffer> {
       })),
       stickyRowsCount: 1,
     })),
-  ).toBuffer();
+  ).toBlob();
+  return Buffer.from(await blob.arrayBuffer());
 }
 
 /** The text format "@" keeps a leading zero or "=" as text even after the cell is edited in Excel. */

@@ -23,8 +23,10 @@ export function SuggestionField({
   onChange,
   ...props
 }: SuggestionFieldOptions & { value: string; onChange(text: string): void }): ReactElement {
+  // Once a suggestion is chosen, the others stay visible as alternatives.
+  const query = suggestions.includes(value) ? '' : value;
   const matches = suggestions
-    .filter(suggestion => suggestion !== value && matchesName(suggestion, value))
+    .filter(suggestion => matchesName(suggestion, query))
     .slice(0, MAX_VISIBLE_SUGGESTIONS);
 
   function selectSuggestion(suggestion: string): void {
@@ -41,6 +43,7 @@ export function SuggestionField({
             <Chip
               key={suggestion}
               role="button"
+              isSelected={suggestion === value}
               label={suggestion}
               onPress={() => selectSuggestion(suggestion)}
             />

@@ -71,6 +71,11 @@ export const projectMembers = {
   },
   joinTitle: { vi: 'Lời mời cùng lo cưới', en: 'Project invitation' },
   invitedBy: { vi: '{{name}} mời bạn cùng lo đám cưới', en: '{{name}} invited you to help plan' },
+  openApp: { vi: 'Mở trong Hai Họ', en: 'Open in Hai Họ' },
+  joinPageMessage: {
+    vi: 'Hãy mở trang này trên điện thoại đã cài ứng dụng Hai Họ để nhận lời mời.',
+    en: 'To accept the invitation, open this page on a phone that has the Hai Họ app.',
+  },
   viewProjects: { vi: 'Xem các đám cưới của bạn', en: 'View your weddings' },
   unavailableTitle: { vi: 'Lời mời không còn hiệu lực', en: 'This invitation has ended' },
 };

@@ -34,9 +34,9 @@ export function toKeywords(text: string): string {
   return toSearchWords(text).join(' ');
 }
 
-/** True for an empty cell and for the marks that people type in one. */
+/** True for an empty cell and for the dash that people type in one. */
 export function isBlank(text: string): boolean {
-  return /^([-–—]*|n\/a)$/i.test(text);
+  return /^[-–—]*$/.test(text);
 }
 
 export function collapseSpaces(text: string): string {
@@ -59,7 +59,7 @@ export function parseRsvp(text: string): Rsvp | null {
 
 export function parseHeadcount(text: string): number | null {
   const digits =
-    /^'?(\d+)([.,]00?)?\s*(người|nguoi|ng|khách|khach|suất|people|persons?|pax)?$/i.exec(
+    /^'?(\d+)([.,]00?)?(e\+00)?\s*(người|nguoi|ng|khách|khach|suất|people|persons?|pax)?$/i.exec(
       text.normalize('NFKC'),
     )?.[1];
   return headcountSchema.safeParse(Number(digits)).data ?? null;

@@ -132,7 +132,7 @@ export function getCeremonyHeader(ceremony: Ceremony, ceremonies: readonly Cerem
   return hasNamesake ? `${ceremony.title} ${ceremony.date} ${ceremony.time}` : ceremony.title;
 }
 
-/** The first row with two known headers. One is enough for the name column or in the first row. */
+/** The first row with two known headers, or else a row above the data with a name or phone header. */
 function findHeaderIndex(rows: string[][]): number {
   const firstDataIndex = rows.findIndex(
     cells => cells.length > 1 && cells.some(cell => !/\p{L}/u.test(cell) && parsePhone(cell)),

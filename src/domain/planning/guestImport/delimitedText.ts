@@ -7,11 +7,13 @@ import { parseHeaderField } from './columns';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_ROW_COUNT = 30;
+/** Surrounds a list that was copied from a chat. */
+const CODE_FENCE_PATTERN = /^```\w*$/gm;
 
 /** Reads CSV, tab-separated text or a plain list of names. */
 export function parseDelimitedText(text: string): TextSheet[] {
   assertSpreadsheetSize(text.length);
-  const lines = text.replace(/\r\n?/g, '\n');
+  const lines = text.replace(/\r\n?/g, '\n').replace(CODE_FENCE_PATTERN, '');
   // A tie goes to the tab, which keeps a name such as "Cô Ba, chú Tư" in a plain list whole.
   const delimiter = maxBy(DELIMITERS, candidate => countRecognizedCells(lines, candidate));
   const { data: rows, errors } = Papa.parse<string[]>(lines, { delimiter });

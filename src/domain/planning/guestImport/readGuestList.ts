@@ -2,7 +2,7 @@ import { compact, isEqual } from 'es-toolkit';
 import { LIMITS } from '../../limits';
 import type { Side } from '../../project/project';
 import { parseSide, parseTitleSide } from './cells';
-import type { MappedSheet } from './columns';
+import type { MappedSheet, SheetColumn } from './columns';
 import { readRow, type ImportedGuest, type RowContent } from './readRow';
 
 export type SkipReason = 'totalRow' | 'titleRow' | 'missingName' | 'nameTooLong' | 'noteTooLong';
@@ -20,7 +20,7 @@ export type ImportRow = RowContent & {
 
 /** Matched with accents, because "Tống Công" and "Công" are names. */
 const TOTAL_PATTERN =
-  /^((tổng|cộng)(\s+(cộng|số|khách|mời|người|nhà|trai|gái))*|tong( cong| so)?|(grand |sub)?total)[\s:\d]*(người|khách)?$/i;
+  /^((tổng|cộng)(\s+(cộng|số|khách|mời|người|nhà|trai|gái))*|tong (cong|so)|(grand |sub)?total)[\s:\d]*(người|khách)?$/i;
 const TITLE_PATTERN = /^(danh sách|danh sach|guest list)/i;
 /** The numbering of a section heading, such as "II." or "A)". */
 const SECTION_NUMBER_PATTERN = /^([IVX]+|[A-Z]|\d+)([.)/]\s*|$)/;
@@ -41,12 +41,13 @@ function readSheet(
 
   for (const [rowIndex, cells] of rows.entries()) {
     const sectionSide = parseSectionSide(cells);
-    const hasContent = cells.some(
-      (cell, index) => cell !== '' && (columns[index]?.field !== 'ignored' || /\p{L}/u.test(cell)),
-    );
     if (sectionSide) {
       side = sectionSide;
-    } else if (rowIndex > headerIndex && hasContent && !isEqual(cells, rows[headerIndex])) {
+    } else if (
+      rowIndex > headerIndex &&
+      hasContent(cells, columns) &&
+      !isEqual(cells, rows[headerIndex])
+    ) {
       const content = readRow(cells, columns, side);
       importRows.push({
         ...content,
@@ -59,6 +60,14 @@ function readSheet(
     }
   }
   return importRows;
+}
+
+/** A row number alone is no content, nor is a line of punctuation such as "-----". */
+function hasContent(cells: string[], columns: SheetColumn[]): boolean {
+  return cells.some(
+    (cell, index) =>
+      /\p{L}/u.test(cell) || (/\d/.test(cell) && columns[index]?.field !== 'ignored'),
+  );
 }
 
 /** Reads a row that holds only a heading such as "II. NHÀ GÁI". One word, such as "Chung", may be a name. */
