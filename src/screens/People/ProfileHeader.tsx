@@ -11,6 +11,7 @@ import { Notice } from '../../components/Notice';
 import { colors, gradients, radii, spacing } from '../../constants/theme';
 import { useDevice } from '../../context/ServicesContext';
 import type { Profile } from '../../domain/community/profile';
+import { MessageButton } from '../../features/chat/MessageButton';
 import { FriendshipButton } from '../../features/people/FriendshipButton';
 
 const AVATAR_SIZE = 88;
@@ -57,6 +58,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
             onPress={() => navigation.navigate('EditProfile')}
           />
         )}
+        {friendship === 'friend' && <MessageButton userId={profile.id} />}
         <FriendshipButton person={profile} isFlexible />
       </Row>
     </Column>

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import type { Profile } from '../../domain/community/profile';
 import { ProfileAlbumTab } from '../../features/albums/ProfileAlbumTab';
+import { MatchmakingTab } from '../../features/dating/MatchmakingTab';
 import { ComposerPrompt } from '../../features/posts/ComposerPrompt';
 import { SourcePostList } from '../../features/posts/PostList';
 import { SafetyMenu } from '../../features/safety/SafetyMenu';
@@ -14,7 +15,7 @@ import { useOperationQuery } from '../../store/useOperationQuery';
 import { AboutTab, RestrictedTab } from './AboutTab';
 import { ProfileHeader } from './ProfileHeader';
 
-const TABS = ['posts', 'about', 'album'] as const;
+const TABS = ['posts', 'about', 'album', 'matchmaking'] as const;
 
 export function ProfileScreen({ navigation, route }: ScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
@@ -59,6 +60,10 @@ function ProfileTabs({ profile }: { profile: Profile }): ReactElement {
     </>
   );
 
+  // A dating profile has an audience of its own.
+  if (tab === 'matchmaking') {
+    return <MatchmakingTab userId={profile.id} header={header} />;
+  }
   if (!profile.details) {
     return <RestrictedTab name={profile.displayName} header={header} />;
   }
