@@ -35,7 +35,8 @@ async function loadSampleData(): Promise<SampleSummary> {
   const { users } = await createServerContext().auth.listUsers(1);
   if (users.length === 0) {
     console.log('Creating the sample data…');
-    await writeFile(sampleSummaryPath, JSON.stringify(await seedSampleData()));
+    const { links, screens } = await seedSampleData();
+    await writeFile(sampleSummaryPath, JSON.stringify({ links, screens }));
   }
   return JSON.parse(await readFile(sampleSummaryPath, 'utf8'));
 }

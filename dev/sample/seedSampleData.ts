@@ -13,7 +13,7 @@ export type SampleData = CreatedProject & {
 export type SampleSummary = Pick<SampleData, 'links' | 'screens'>;
 
 /** Creates the people and their wedding, then runs each file of `seeds/` in name order. */
-export async function seedSampleData(): Promise<SampleSummary> {
+export async function seedSampleData(): Promise<SampleData> {
   const people = await createSamplePeople();
   const project = await createProject(people.quan, {
     projectId: 'sample',
@@ -30,5 +30,5 @@ export async function seedSampleData(): Promise<SampleSummary> {
     const { seedArea } = await import(new URL(fileName, seedsDirectory).href);
     await seedArea(sample);
   }
-  return { links: sample.links, screens: sample.screens };
+  return sample;
 }

@@ -21,7 +21,7 @@ const LINK_CONFIG: LinkingOptions<AppParams>['config'] = {
   },
 };
 
-export function AppNavigator({ initialUrl }: { initialUrl: string | undefined }): ReactElement {
+export function AppNavigator({ initialUrl }: { initialUrl: string | null }): ReactElement {
   const { siteUrl } = useServices();
   const [linking] = useState<LinkingOptions<AppParams>>({
     prefixes: ['haiho://', siteUrl],

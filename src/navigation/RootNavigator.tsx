@@ -13,10 +13,11 @@ export function RootNavigator(): ReactElement {
   const { api } = useServices();
   const [identity, setIdentity] = useState<Identity | null>();
   // A link that arrives during sign-in opens after it.
-  const [latestUrl, setLatestUrl] = useState<string>();
+  const [latestUrl, setLatestUrl] = useState<string | null>(null);
 
   useEffect(() => api.watchIdentity(setIdentity), [api]);
   useEffect(() => {
+    void Linking.getInitialURL().then(setLatestUrl);
     const subscription = Linking.addEventListener('url', ({ url }) => setLatestUrl(url));
     return () => subscription.remove();
   }, []);
@@ -25,7 +26,7 @@ export function RootNavigator(): ReactElement {
     return <LoadingState />;
   }
   if (identity === null) {
-    return <SignInNavigator />;
+    return <SignInNavigator url={latestUrl} />;
   }
   return (
     <SessionProvider key={identity.userId} identity={identity}>

@@ -18,6 +18,7 @@ export type SignInParams = {
   EmailSignUp: undefined;
   PasswordReset: { email: string };
   PhoneSignIn: undefined;
+  PublicInvitation: { token: string };
   PhoneCode: { phone: string };
 };
 

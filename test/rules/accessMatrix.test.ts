@@ -1,6 +1,6 @@
 import { SUBCOLLECTION_NAMES, COLLECTIONS } from '../../src/domain/project/collections';
 import { createUser, getDatabase, isAllowed, seedDocuments } from './environment';
-import { SERVER_ONLY_COLLECTIONS } from './serverOnlyCollections';
+import { SERVER_ONLY_COLLECTIONS } from './collectionPaths';
 
 const MEMBERS = {
   owner: { role: 'owner', hasMoneyGrant: true },

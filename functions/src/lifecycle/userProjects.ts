@@ -1,5 +1,4 @@
 import { mapValues, omit } from 'es-toolkit';
-import { FieldValue } from 'firebase-admin/firestore';
 import { getProjectOutcome } from '../../../src/domain/lifecycle/projectOutcome';
 import {
   COLLECTIONS,
@@ -9,7 +8,7 @@ import {
 import { isCouple } from '../../../src/domain/project/permissions';
 import type { Member } from '../../../src/domain/project/project';
 import type { ServerContext } from '../core/context';
-import { parseDocuments, updateDocuments } from '../core/documents';
+import { parseDocuments } from '../core/documents';
 import { listEntities } from '../project/access';
 import { changeProject } from '../project/changeProject';
 import { deleteProject } from './projectDeletion';
@@ -59,16 +58,6 @@ export async function removeUserFromProjects(
       );
     }
   }
-
-  // What the user added to a shared plan stays, without their id. The new revision syncs that to phones.
-  const clearField = (collection: string, field: string): Promise<void> =>
-    updateDocuments(db.collectionGroup(collection).where(field, '==', userId), {
-      [field]: null,
-      revision: FieldValue.increment(1),
-      updatedAt: FieldValue.serverTimestamp(),
-    });
-  await Promise.all(SUBCOLLECTION_NAMES.map(collection => clearField(collection, 'createdBy')));
-  await clearField('tasks', 'assigneeId');
 }
 
 async function listUserProjects({ db }: ServerContext, userId: string): Promise<Project[]> {

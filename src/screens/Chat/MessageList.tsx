@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { spacing } from '../../constants/theme';
 import { CHAT_LIMITS, type ChatMessage } from '../../domain/chat/conversation';
-import { OutgoingBubble, StoredBubble } from './MessageBubbles';
+import { MessageBubble } from './MessageBubble';
 import type { Outbox } from './useOutbox';
 
 type MessageListProps = {
@@ -36,21 +36,14 @@ export function MessageList({
       inverted
       tabIndex={0}
       data={items}
-      renderItem={({ item, index }) =>
-        'sequence' in item ? (
-          <StoredBubble
-            message={item}
-            previous={messages[index - outbox.messages.length + 1]}
-            showsSender={showsSenders}
-          />
-        ) : (
-          <OutgoingBubble
-            message={item}
-            onRetry={() => outbox.sendMessage(item)}
-            onDiscard={() => outbox.discardMessage(item.id)}
-          />
-        )
-      }
+      renderItem={({ item, index }) => (
+        <MessageBubble
+          message={item}
+          previous={messages[index - outbox.messages.length + 1]}
+          showsSender={showsSenders}
+          outbox={outbox}
+        />
+      )}
       initialNumToRender={CHAT_LIMITS.messagesPerPage}
       onEndReached={onLoadOlder}
       onEndReachedThreshold={0.1}
