@@ -27,7 +27,7 @@ export async function seedSampleData(): Promise<SampleData> {
   const sample: SampleData = { ...project, people, links: {}, screens: [] };
   const seedsDirectory = new URL('seeds/', import.meta.url);
   for (const fileName of (await readdir(seedsDirectory)).sort()) {
-    const { seedArea } = await import(new URL(fileName, seedsDirectory).href);
+    const { seedArea } = await import(`./seeds/${fileName}`);
     await seedArea(sample);
   }
   return sample;

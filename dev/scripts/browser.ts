@@ -46,3 +46,11 @@ export async function signInWithEmail(
     .first()
     .waitFor({ state: 'attached' });
 }
+
+/** Opens `path` without reloading the app, as a link does on the phone. */
+export function navigateInApp(page: Page, path: string): Promise<void> {
+  return page.evaluate(url => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}

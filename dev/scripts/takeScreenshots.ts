@@ -7,7 +7,13 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { chromium, type Page } from '@playwright/test';
 import { groupBy } from 'es-toolkit';
 import type { SampleSummary } from '../sample/seedSampleData';
-import { getLaunchOptions, isAppProblem, PHONE_VIEWPORT, signInWithEmail } from './browser';
+import {
+  getLaunchOptions,
+  isAppProblem,
+  navigateInApp,
+  PHONE_VIEWPORT,
+  signInWithEmail,
+} from './browser';
 
 const SETTLE_DELAY_MS = 400;
 const LOADING_INDICATOR = /^(Đang tải|Loading)$/;
@@ -38,8 +44,11 @@ for (const [person, ownScreens] of Object.entries(groupBy(screens, screen => scr
       value => localStorage.setItem('preferences/language', JSON.stringify(value)),
       language,
     );
+    await page.goto(`${appUrl}/me`);
+    await waitForContent(page);
     for (const { name, path } of ownScreens) {
-      await page.goto(`${appUrl}${path}`);
+      await navigateInApp(page, path);
+      await page.waitForTimeout(SETTLE_DELAY_MS);
       await waitForContent(page);
       await captureScreen(page, name, language);
       await checkAccessibility(page, name);
@@ -72,7 +81,7 @@ async function captureScreen(page: Page, name: string, language: string): Promis
 }
 
 async function checkAccessibility(page: Page, name: string): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .forEach(({ id, nodes }) => findings.add(`${name}: ${id}: ${nodes[0]?.html.slice(0, 200)}`));

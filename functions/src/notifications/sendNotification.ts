@@ -35,10 +35,7 @@ export async function sendNotification(
   event: NotificationEvent,
 ): Promise<void> {
   try {
-    const users = await getUsers(
-      context,
-      event.recipientIds.filter(id => id !== event.actorId),
-    );
+    const users = await getUsers(context, event.recipientIds);
     const recipients = [...users.values()].filter(
       user =>
         user.status !== 'deleting' && !user.settings.disabledNotificationKinds.includes(event.kind),
@@ -75,7 +72,12 @@ async function notifyRecipient(
   event: NotificationEvent,
 ): Promise<void> {
   const { kind, link, actorId = null, actorName = '', subject = '' } = event;
-  if (actorId && (await hasMutedUser(context, recipient.id, actorId))) {
+  // A changed bank account is a security alert, which also reaches the account that made the change.
+  if (
+    kind !== 'bankDetailsChanged' &&
+    actorId &&
+    (actorId === recipient.id || (await hasMutedUser(context, recipient.id, actorId)))
+  ) {
     return;
   }
   const reference = getNotificationReference(context, recipient.id, event);

@@ -149,7 +149,9 @@ describe('deleting the account of a user with data in every area', () => {
   });
 
   test('passes their group to another member', async () => {
-    expect(await sample.people.yen.call('group.get', { groupId })).toMatchObject({ role: 'admin' });
+    expect(await sample.people.yen.call('group.get', { groupId })).toMatchObject({
+      adminRole: 'owner',
+    });
   });
 
   test('follows an export that holds their content but nobody else’s birth date', () => {
