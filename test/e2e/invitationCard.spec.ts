@@ -35,7 +35,7 @@ for (const [themeId, { colorIds }] of Object.entries(THEMES)) {
     await publishInvitation(owner, { projectId, mediaIds: { cover: photoIds, gallery: photoIds } });
     await postForm(`${url}/wishes`, { authorName: 'Bác Hùng', text: 'Trăm năm hạnh phúc' });
     const page = await openBrowser({ viewport: { width: 320, height: 640 } });
-    await page.goto(url);
+    await page.goto(`${url}#inside`);
     await page.getByText('Gửi quà mừng', { exact: true }).click();
 
     const { violations } = await new AxeBuilder({ page }).analyze();

@@ -70,7 +70,7 @@ test('the couple goes through the whole builder, and guests see every step’s r
   await continueToStep(page, 'Hồi âm');
   await pickDate(page, 'Hạn hồi âm', weddingDate);
   await continueToStep(page, 'Mừng cưới');
-  await page.getByRole('radio', { name: 'Tài khoản ngân hàng' }).click();
+  await page.getByRole('radio', { name: 'Chuyển khoản' }).click();
   await page.getByRole('switch', { name: 'Tài khoản nhà gái' }).click();
   await pressButton(page, 'Ngân hàng: Chọn');
   await getSheet(page).getByRole('radio', { name: 'ACB' }).click();

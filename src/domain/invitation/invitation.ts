@@ -4,7 +4,7 @@ import { hasDatePassed } from '../dates';
 import { sortCeremonies } from '../project/ceremony';
 import type { Ceremony, Guest } from '../project/collections';
 import { getAttendance } from '../project/guest';
-import type { ContentFields } from './content';
+import type { ContentFields, FamilySide } from './content';
 
 /** `none` until the first step of the builder is saved. */
 export const invitationStateSchema = z.enum(['none', 'draft', 'published', 'closed']);
@@ -61,4 +61,9 @@ export function getAddressedName({ salutation, name }: Pick<Guest, 'salutation' 
 
 export function getVenueText({ venueName, venueAddress }: Ceremony): string {
   return compact([venueName, venueAddress]).join(', ');
+}
+
+/** By custom, a card names the family that invites the guest first. */
+export function getFamilyOrder(guest: Pick<Guest, 'side'> | null): [FamilySide, FamilySide] {
+  return guest?.side === 'bride' ? ['bride', 'groom'] : ['groom', 'bride'];
 }

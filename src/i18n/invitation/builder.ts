@@ -70,7 +70,7 @@ export const builder = {
   maxHeadcount: { vi: 'Số người tối đa mỗi lời mời', en: 'Largest party' },
   giftMode: { vi: 'Hộp mừng cưới', en: 'Gift section' },
   giftOff: { vi: 'Không hiện', en: 'Off' },
-  giftBank: { vi: 'Tài khoản ngân hàng', en: 'Bank accounts' },
+  giftBank: { vi: 'Chuyển khoản', en: 'Bank accounts' },
   giftImage: { vi: 'Ảnh mã QR', en: 'QR image' },
   giftHint: {
     vi: 'Chỉ cô dâu chú rể sửa được mục này, và cả hai đều được báo khi có thay đổi.',

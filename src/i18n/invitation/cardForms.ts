@@ -44,7 +44,7 @@ export const cardForm = {
   },
   moreWishes: { vi: 'Xem thêm lời chúc', en: 'More wishes' },
   album: { vi: 'Khoảnh khắc ngày cưới', en: 'Wedding album' },
-  wholeAlbum: { vi: 'Xem cả album', en: 'See the whole album' },
+  morePhotos: { vi: 'Xem thêm ảnh', en: 'More photos' },
   uploadIntro: {
     vi: 'Gửi tặng cô dâu chú rể những tấm ảnh, đoạn phim quý khách đã ghi lại.',
     en: 'Share the photos and videos you took with the couple.',

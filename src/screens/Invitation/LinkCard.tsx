@@ -79,7 +79,7 @@ export function LinkCard({ projectId, content, url, guest, onSent }: LinkCardPro
           }}
         />
       </View>
-      <AppText variant="caption" color="secondary" isCentered selectable>
+      <AppText variant="caption" color="secondary" isCentered selectable numberOfLines={1}>
         {url}
       </AppText>
       <Row>

@@ -73,6 +73,12 @@ test('a personal link greets its guest and shows only their ceremonies', async (
   expect(html).not.toContain('Tiệc cưới');
 });
 
+test('a guest of the bride’s family reads the bride’s name first', async () => {
+  const guest = await addInvitedGuest(wedding, { side: 'bride' });
+
+  expect(await getPageHtml(guest.url)).toMatch(/<h1>.*Thu Hà.*Minh Quân.*<\/h1>/s);
+});
+
 test('a guest never sees the note that the planners keep about them', async () => {
   const guest = await addInvitedGuest(wedding, { note: 'Xếp xa sân khấu' });
 

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { publishInvitation, requestSite } from '../../../dev/sample/invitations';
+import { MINUTE_MS } from '../../../src/domain/dates';
 import { buildCreate, buildDelete, buildUpdate } from '../../../src/domain/edits/mutations';
 import {
   addGuestAtFullTable,
@@ -108,6 +109,21 @@ describe('the general link', () => {
     );
 
     expect((await postReply({ ...wedding, receptionId: 'private' })).status).toBe(400);
+  });
+
+  test('a browser without cookies is thanked for its reply', async () => {
+    const { headers } = await postReply(wedding);
+
+    expect(await getPageHtml(headers.get('location'))).toContain('đã nhận được hồi âm');
+  });
+
+  test('an address that was forwarded after replying gives the next visitor a first form', async () => {
+    const { headers } = await postReply(wedding, { party: 1 }, { now: Date.now() - MINUTE_MS });
+
+    const html = await getPageHtml(headers.get('location'));
+
+    expect(html).not.toContain('đã nhận được hồi âm');
+    expect(html).toContain('/rsvp?party=0');
   });
 
   test('documents that members read hold no device id', async () => {

@@ -19,7 +19,7 @@ export function renderAlbumSection(
   const latestItems = html`${renderMediaGrid(page, items, 'album')}<a
       class="button outlined"
       href="${getPath('/album')}"
-      >${t('cardForm.wholeAlbum')}</a
+      >${t('cardForm.morePhotos')}</a
     >`;
   return renderSection(
     'album',

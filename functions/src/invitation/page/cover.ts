@@ -1,5 +1,9 @@
 import { html } from 'hono/html';
-import { getAddressedName, selectMainCeremony } from '../../../../src/domain/invitation/invitation';
+import {
+  getAddressedName,
+  getFamilyOrder,
+  selectMainCeremony,
+} from '../../../../src/domain/invitation/invitation';
 import { THEMES } from '../../../../src/domain/invitation/themes';
 import type { MediaView } from '../../../../src/domain/media/media';
 import type { Ceremony } from '../../../../src/domain/project/collections';
@@ -20,8 +24,8 @@ export function getGuestName({ guest, t }: PageContext): string {
 export function renderCover(page: PageContext, photo: MediaView | undefined): Html {
   const { t, content, ceremonies, now } = page;
   const { header, footer, emblem } = THEMES[content.themeId].artwork;
-  const names = [content.groom.shortName, content.bride.shortName];
-  const [groomName, brideName] = names.map(name => renderFittedName(name, names));
+  const names = getFamilyOrder(page.guest).map(side => content[side].shortName);
+  const [firstName, secondName] = names.map(name => renderFittedName(name, names));
   const ceremony = selectMainCeremony(ceremonies, now);
 
   return html`<header class="cover ${photo && 'has-photo'}">
@@ -32,7 +36,7 @@ export function renderCover(page: PageContext, photo: MediaView | undefined): Ht
       ${renderOrnament(emblem, 'emblem')}
       ${photo && html`<img id="cover-photo" src="${photo.previewUrl}" data-full-url="${photo.url}" alt="" fetchpriority="high" />`}
     </div>
-    <h1>${groomName} <span class="ampersand">&</span> ${brideName}</h1>
+    <h1>${firstName} <span class="ampersand">&</span> ${secondName}</h1>
     <div class="greeting">
       <p>${t('card.cordiallyInvite')}</p>
       <p class="guest-name">${getGuestName(page)}</p>

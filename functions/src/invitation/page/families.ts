@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { html } from 'hono/html';
 import { FAMILY_SIDES, type FamilySide } from '../../../../src/domain/invitation/content';
+import { getFamilyOrder } from '../../../../src/domain/invitation/invitation';
 import { THEMES } from '../../../../src/domain/invitation/themes';
 import {
   renderFittedName,
@@ -12,18 +13,22 @@ import {
 
 /** The announcement with which a Vietnamese card opens: both families, then the couple. */
 export function renderFamilies(page: PageContext): Html {
-  const { t, content } = page;
+  const { t, content, guest } = page;
+  const [firstSide, secondSide] = getFamilyOrder(guest);
   return html`<section id="announcement">
     ${renderOrnament(THEMES[content.themeId].artwork.emblem, 'seal')}
-    <div class="families">${FAMILY_SIDES.map(side => renderFamily(page, side))}</div>
+    <div class="families">${renderFamily(page, firstSide)} ${renderFamily(page, secondSide)}</div>
     <p>${t('card.announcement')}</p>
     <div class="couple">
-      ${renderPartner(page, 'groom')}<span class="ampersand">&</span>${renderPartner(page, 'bride')}
+      ${renderPartner(page, firstSide)}
+      <span class="ampersand">&</span>
+      ${renderPartner(page, secondSide)}
     </div>
   </section>`;
 }
 
-export function renderClosing({ t, content }: PageContext): Html {
+export function renderClosing({ t, content, guest }: PageContext): Html {
+  const [firstName, secondName] = getFamilyOrder(guest).map(side => content[side].shortName);
   const { footer } = THEMES[content.themeId].artwork;
   const callLinks = FAMILY_SIDES.filter(side => content[side].phone).map(
     side =>
@@ -34,9 +39,7 @@ export function renderClosing({ t, content }: PageContext): Html {
   return html`<footer class="closing">
     ${footer && renderOrnament(footer, 'border bottom')}
     <p>${t('card.thanks')}</p>
-    <p class="signature">
-      <span>${content.groom.shortName}</span> <span>& ${content.bride.shortName}</span>
-    </p>
+    <p class="signature"><span>${firstName}</span> <span>& ${secondName}</span></p>
     <div class="actions">${callLinks}</div>
     <small>${t('card.madeWith')}</small>
   </footer>`;

@@ -27,6 +27,7 @@ export function renderRsvpSection(page: PageContext, data: RsvpData): Html {
   const { t, guest, ceremonies, isRsvpOpen, getPath } = page;
   const reply = data.ownReplies[data.partyIndex];
   const form = getFormState(data.forms, 'rsvp', getInitialValues(page, reply));
+  const hasReplied = reply !== undefined || data.forms.savedFormId === 'rsvp';
   const action = `${getPath('/rsvp', { party: String(data.partyIndex) })}#rsvp`;
   const nameField = guest
     ? html`<p class="replying-for">
@@ -46,7 +47,7 @@ export function renderRsvpSection(page: PageContext, data: RsvpData): Html {
   return renderSection(
     'rsvp',
     t('cardForm.rsvp'),
-    html`${renderStatus(page, reply !== undefined && !form.failure)}
+    html`${renderStatus(page, hasReplied && !form.failure)}
     ${isRsvpOpen && renderFieldError(form, '')}
     ${renderForm(page, { action, isDisabled: !isRsvpOpen }, fields)} ${renderPartyLinks(page, data)}`,
   );
@@ -136,5 +137,5 @@ function renderPartyLinks(
           >${label}</a
         >`,
     )
-    .filter((_link, index) => index !== Math.min(partyIndex, ownReplies.length));
+    .filter((_link, index) => index !== partyIndex);
 }

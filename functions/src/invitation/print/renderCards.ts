@@ -1,12 +1,11 @@
 import { PageSizes, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
 import { chunk } from 'es-toolkit';
 import {
-  FAMILY_SIDES,
   getCoupleNames,
   type ContentFields,
   type FamilySide,
 } from '../../../../src/domain/invitation/content';
-import { getAddressedName } from '../../../../src/domain/invitation/invitation';
+import { getAddressedName, getFamilyOrder } from '../../../../src/domain/invitation/invitation';
 import { getCoverPalette, THEMES } from '../../../../src/domain/invitation/themes';
 import type { Ceremony, Guest } from '../../../../src/domain/project/collections';
 import { getTranslator } from '../../../../src/i18n';
@@ -51,7 +50,7 @@ export async function renderCards(content: ContentFields, cards: Card[]): Promis
     page.drawPage(background);
     drawColumns(
       page,
-      FAMILY_SIDES.map(side => describeFamily(content, side, styles)),
+      getFamilyOrder(guest).map(side => describeFamily(content, side, styles)),
       FAMILIES_BOX,
     );
     drawCenteredText(page, describeGreeting(content, guest, styles), GREETING_BOX);
@@ -106,6 +105,8 @@ function describeGreeting(
   guest: Guest | null,
   { body, heading, name }: TextStyles,
 ): Paragraph[] {
+  const [firstSide, secondSide] = getFamilyOrder(guest);
+
   function describePartner(side: FamilySide): Paragraph[] {
     const { fullName, shortName, birthOrder } = content[side];
     return [
@@ -122,9 +123,9 @@ function describeGreeting(
       isSingleLine: true,
     },
     { ...body, size: 10, text: t('card.toTheWeddingOf'), marginTop: 2 },
-    ...describePartner('groom'),
+    ...describePartner(firstSide),
     { ...name, size: 13, text: '&' },
-    ...describePartner('bride'),
+    ...describePartner(secondSide),
   ];
 }
 

@@ -49,10 +49,8 @@ async function receiveForm(
     }
     return sendCardPage(http, { formId, values, ...describeFailure(page, getErrorDetails(error)) });
   }
-  return http.redirect(
-    `${page.getPath('', { saved: formId, party: String(getPartyIndex(http)) })}#${formId}`,
-    303,
-  );
+  const query = { party: String(getPartyIndex(http)), saved: formId, savedAt: String(page.now) };
+  return http.redirect(`${page.getPath('', query)}#${formId}`, 303);
 }
 
 /** Reads answers only for the ceremonies that the link shows. */

@@ -37,7 +37,8 @@ export const loadPageContext = createMiddleware<SiteEnvironment>(async (http, ne
   if (visit.isPreview && req.method === 'POST') {
     throw new AppError('forbidden');
   }
-  if (!appDeviceId) {
+  // Not on a POST, with which another site could replace the cookie.
+  if (!appDeviceId && req.method === 'GET') {
     setCookie(http, DEVICE_COOKIE, deviceId, {
       path: '/i',
       httpOnly: true,

@@ -11,6 +11,7 @@ import { getTableLabels } from '../visit';
 import { listVisibleWishes } from '../wishes';
 import type { SiteRequest } from './pageContext';
 
+const CONFIRMATION_LIFETIME_MS = 30_000;
 const CARD_WISH_COUNT = 4;
 const CARD_ALBUM_ITEM_COUNT = 6;
 const WISH_PAGE_SIZE = 20;
@@ -21,6 +22,13 @@ const wishCursorSchema = z.object({ createdAt: z.coerce.number(), id: idSchema }
 
 export function getPartyIndex({ req }: SiteRequest): number {
   return partyIndexSchema.parse(req.query('party'));
+}
+
+/** The confirmation expires, so that a forwarded address does not thank someone who sent nothing. */
+function getSavedFormId({ req, env }: SiteRequest): string | undefined {
+  return env.now - Number(req.query('savedAt')) < CONFIRMATION_LIFETIME_MS
+    ? req.query('saved')
+    : undefined;
 }
 
 /** With `failure`, the page shows the refused form with its values and the reason. */
@@ -36,13 +44,13 @@ export async function sendCardPage(http: SiteRequest, failure?: FormFailure): Pr
     listGuestVisibleMedia(context, page.project, CARD_ALBUM_ITEM_COUNT),
     getTableLabels(context, page),
   ]);
-  const forms = { failure, savedFormId: http.req.query('saved') };
+  const forms = { failure, savedFormId: getSavedFormId(http) };
   const acceptsUploads = page.settings.allowsGuestUploads && context.services.media !== undefined;
   return http.html(
     renderCardPage(page, {
       media,
       ownReplies,
-      partyIndex: getPartyIndex(http),
+      partyIndex: Math.min(getPartyIndex(http), ownReplies.length),
       wishPage,
       albumItems,
       acceptsUploads,

@@ -10,7 +10,7 @@ const guestUploadRequestSchema = uploadRequestSchema.omit({ id: true });
 const confirmationSchema = z.object({ mediaId: idSchema, uploaderName: nameSchema });
 
 export async function receiveUploadRequest(http: SiteRequest): Promise<Response> {
-  const request = parseInput(guestUploadRequestSchema, await http.req.json());
+  const request = parseInput(guestUploadRequestSchema, await readJson(http));
   return http.json(await startGuestUpload(http.env, http.var.page, { ...request, id: createId() }));
 }
 
@@ -18,7 +18,12 @@ export async function receiveUploadConfirmation(http: SiteRequest): Promise<Resp
   await finishGuestUpload(
     http.env,
     http.var.page,
-    parseInput(confirmationSchema, await http.req.json()),
+    parseInput(confirmationSchema, await readJson(http)),
   );
   return http.json({});
+}
+
+/** Malformed JSON reads as null, which the schemas refuse as invalid input. */
+function readJson({ req }: SiteRequest): Promise<unknown> {
+  return req.json().catch(() => null);
 }

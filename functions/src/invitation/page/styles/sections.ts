@@ -1,6 +1,11 @@
 import { css } from './css';
 
 export const sectionStyles = css`
+  /* Deferring the sections' layout lets the cover paint first. A jump to an anchor needs their real heights. */
+  .card:not(:has(:target)) #inside > * {
+    content-visibility: auto;
+    contain-intrinsic-height: auto 160vh;
+  }
   #announcement {
     gap: 28px;
     padding-bottom: 16px;
