@@ -1,4 +1,4 @@
-import { cp } from 'node:fs/promises';
+import { cp, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { build } from 'esbuild';
@@ -9,10 +9,11 @@ import {
   SCRIPT_PATH,
   WEB_FONTS,
 } from '../src/invitation/page/assets';
+import { renderJoinPage } from '../src/planning/joinPage';
 
 const { resolve: resolvePackageFile } = createRequire(import.meta.url);
 
-/** Writes the invitation page's fonts and script, which Hosting serves as static files. */
+/** Writes Hosting's static files: the invitation's fonts and script, and the page of a member link. */
 export async function writeHostingAssets(hostingDirectory: string): Promise<void> {
   for (const font of Object.values(WEB_FONTS)) {
     for (const subset of Object.keys(FONT_SUBSETS)) {
@@ -31,4 +32,5 @@ export async function writeHostingAssets(hostingDirectory: string): Promise<void
     // Guests open the page on old phones.
     target: 'es2018',
   });
+  await writeFile(join(hostingDirectory, 'join.html'), renderJoinPage());
 }

@@ -1,5 +1,6 @@
 import { QRPay } from 'vietnam-qr-pay';
-import { getBankName, vietQrPayload } from '../../src/domain/invitation/vietQr';
+import { vietQrPayload } from '../../src/domain';
+import { getBankName } from '../../src/domain/invitation/vietQr';
 import cases from '../cases/vietqr.json';
 
 const TRANSFER = { bankBin: '970436', account: '0000123456' };

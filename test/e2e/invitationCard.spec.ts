@@ -7,12 +7,8 @@ import { getProject } from '../../functions/src/project/access';
 import { buildCreate, buildUpdate } from '../../src/domain/edits/mutations';
 import { THEMES } from '../../src/domain/invitation/themes';
 import { getWeddingAlbum } from '../../src/domain/media/album';
-import {
-  addInvitedGuest,
-  createPublishedWedding,
-  editWedding,
-  listDocuments,
-} from '../support/invitations';
+import { addInvitedGuest, createPublishedWedding, editWedding } from '../support/invitations';
+import { listStoredDocuments } from '../support/storedData';
 import { chooseFiles, expect, fillField, pressButton, test } from './fixtures';
 import { sendReply } from './invitationPage';
 
@@ -218,7 +214,7 @@ test.describe('guest uploads', () => {
     await expect(page.getByRole('link', { name: 'Xem ảnh 1' })).toHaveCount(0);
 
     const albumId = getWeddingAlbum(wedding.projectId).id;
-    const item = (await listDocuments('albumItems')).find(
+    const item = (await listStoredDocuments('albumItems')).find(
       candidate => candidate.albumId === albumId,
     );
     await wedding.owner.call('album.approveItems', { albumId, mediaIds: [item.id] });

@@ -3,9 +3,9 @@ import {
   addGuestAtFullTable,
   addInvitedGuest,
   createPublishedWedding,
-  listDocuments,
   listGuests,
 } from '../support/invitations';
+import { listStoredDocuments } from '../support/storedData';
 import { expect, getButton, getText, test } from './fixtures';
 import { sendReply } from './invitationPage';
 
@@ -68,7 +68,7 @@ test('one personal link from two browsers gives one reply', async ({ openBrowser
   await sendReply(await openLink(openBrowser, url), { headcount: 3 });
 
   await expect.poll(() => listGuestSummaries(wedding)).toEqual(['Nguyễn Thị Hường: yes 3']);
-  expect(await listDocuments(`projects/${wedding.projectId}/replies`)).toHaveLength(1);
+  expect(await listStoredDocuments(`projects/${wedding.projectId}/replies`)).toHaveLength(1);
 });
 
 test('two namesakes stay apart', async ({ openBrowser }) => {

@@ -10,6 +10,7 @@ import { createServerContext } from '../../dev/serverContext';
 import { listEntities } from '../../functions/src/project/access';
 import { buildCreate } from '../../src/domain/edits/mutations';
 import { createId } from '../../src/domain/ids';
+import { listStoredDocuments } from './storedData';
 
 /** A new owner and project. `url` is the general link of its published invitation. */
 export async function createPublishedWedding(fields = {}) {
@@ -77,11 +78,8 @@ export function listGuests({ projectId }) {
   return listEntities(createServerContext(), projectId, 'guests');
 }
 
-export async function listDocuments(collectionPath) {
-  const snapshot = await createServerContext().db.collection(collectionPath).get();
-  return snapshot.docs.map(document => ({ ...document.data(), id: document.id }));
-}
-
 export async function listNotificationKinds(account) {
-  return (await listDocuments(`users/${account.id}/notifications`)).map(({ kind }) => kind).sort();
+  return (await listStoredDocuments(`users/${account.id}/notifications`))
+    .map(({ kind }) => kind)
+    .sort();
 }

@@ -6,6 +6,7 @@ import {
   SAMPLE_CONTENT,
 } from '../../../dev/sample/invitations';
 import { putObject, renderPhoto, uploadPhoto } from '../../../dev/sample/photos';
+import { createServerContext } from '../../../dev/serverContext';
 import { buildCreate } from '../../../src/domain/edits/mutations';
 import { vietQrPayload } from '../../../src/domain/invitation/vietQr';
 import { decodeQrCode } from '../../support/documents';
@@ -15,9 +16,9 @@ import {
   createPublishedWedding,
   editWedding,
   getPageHtml,
-  listDocuments,
   listNotificationKinds,
 } from '../../support/invitations';
+import { listStoredDocuments } from '../../support/storedData';
 
 const ENGAGEMENT = { type: 'engagement', title: 'Lễ ăn hỏi', date: '2027-10-30', time: '11:00' };
 const WISH = { authorName: 'Bác Hùng', text: 'Trăm năm hạnh phúc' };
@@ -152,7 +153,9 @@ describe('wishes', () => {
     await postForm(`${url}/wishes`, WISH);
     expect(await getPageHtml(url)).not.toContain(WISH.text);
 
-    const [{ id: wishId }] = await listDocuments(`projects/${projectId}/wishes`);
+    const [{ id: wishId }] = await createServerContext()
+      .db.collection(`projects/${projectId}/wishes`)
+      .listDocuments();
     await owner.call('wish.setVisible', { projectId, wishId, isVisible: true });
     expect(await getPageHtml(url)).toContain(WISH.text);
   });
@@ -226,7 +229,7 @@ describe('uploads', () => {
 
     await postJson('/uploads/confirm', upload);
 
-    expect(await listDocuments('albumItems')).toMatchObject([
+    expect(await listStoredDocuments('albumItems')).toMatchObject([
       { id: upload.mediaId, guestName: 'Bác Hùng', isApproved: false },
     ]);
     expect(await listNotificationKinds(owner)).toEqual(['guestUpload']);

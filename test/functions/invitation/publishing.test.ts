@@ -10,11 +10,11 @@ import { createId } from '../../../src/domain/ids';
 import {
   createPublishedWedding,
   getPageHtml,
-  listDocuments,
   listGuests,
   listNotificationKinds,
   postReply,
 } from '../../support/invitations';
+import { isObjectStored, listStoredDocuments } from '../../support/storedData';
 
 let wedding, owner, projectId;
 
@@ -32,10 +32,6 @@ async function createMember(role) {
 async function createPreviewUrl() {
   return (await owner.call('invitationLink.createPreview', { projectId, previewId: createId() }))
     .url;
-}
-
-async function isMediaStored(mediaId) {
-  return (await createServerContext().services.media.getObjectInfo(mediaId)) !== null;
 }
 
 test('registration, publishing and an RSVP work with none of the four services', async () => {
@@ -128,10 +124,10 @@ test('a removed photo is deleted only once guests no longer see it', async () =>
   await publishInvitation(owner, { projectId, mediaIds: { cover: [photoId] } });
 
   await owner.call('invitation.saveDraft', { projectId, mediaIds: { cover: [] } });
-  expect(await isMediaStored(photoId)).toBe(true);
+  expect(await isObjectStored(photoId)).toBe(true);
 
   await owner.call('invitation.publish', { projectId });
-  expect(await isMediaStored(photoId)).toBe(false);
+  expect(await isObjectStored(photoId)).toBe(false);
 });
 
 test('both partners are told when the bank details change', async () => {
@@ -178,10 +174,10 @@ test('the data export of the owner holds the invitation', async () => {
 test('deleting the project deletes its invitation and links', async () => {
   await owner.call('project.delete', { projectId });
 
-  expect(await listDocuments('invitations')).not.toContainEqual(
+  expect(await listStoredDocuments('invitations')).not.toContainEqual(
     expect.objectContaining({ id: projectId }),
   );
-  expect(await listDocuments('invitationLinks')).not.toContainEqual(
+  expect(await listStoredDocuments('invitationLinks')).not.toContainEqual(
     expect.objectContaining({ projectId }),
   );
 });

@@ -8,11 +8,11 @@ import {
   createPublishedWedding,
   editWedding,
   getPageHtml,
-  listDocuments,
   listGuests,
   listNotificationKinds,
   postReply,
 } from '../../support/invitations';
+import { listStoredDocuments } from '../../support/storedData';
 
 const deviceId = 'the-only-phone';
 let wedding, owner, projectId, receptionId;
@@ -132,7 +132,7 @@ describe('the general link', () => {
     expect(
       JSON.stringify([
         await listGuests(wedding),
-        await listDocuments(`projects/${projectId}/replies`),
+        await listStoredDocuments(`projects/${projectId}/replies`),
       ]),
     ).not.toContain(deviceId);
   });

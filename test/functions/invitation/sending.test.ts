@@ -4,12 +4,8 @@ import { toVietnamDate } from '../../../src/domain/dates';
 import { createId } from '../../../src/domain/ids';
 import { DAILY_SEND_LIMITS } from '../../../src/domain/invitation/sending';
 import { createRandomPhone, getInboxMessages } from '../../support/inbox';
-import {
-  addInvitedGuest,
-  createPublishedWedding,
-  listDocuments,
-  listGuests,
-} from '../../support/invitations';
+import { addInvitedGuest, createPublishedWedding, listGuests } from '../../support/invitations';
+import { listStoredDocuments } from '../../support/storedData';
 
 let wedding, owner, guest, phone;
 
@@ -105,5 +101,5 @@ test('deleting the sender’s data deletes their quota', async () => {
 
   await invitationArea.deleteUserData(createServerContext(), owner.id);
 
-  expect(JSON.stringify(await listDocuments('sendQuotas'))).not.toContain(owner.id);
+  expect(JSON.stringify(await listStoredDocuments('sendQuotas'))).not.toContain(owner.id);
 });

@@ -16,17 +16,13 @@ export const FONT_SUBSETS = {
   latin: 'U+0-FF,U+2000-206F',
 };
 
-// These cover Vietnamese. A generic family may not, and then each accent costs a font lookup.
-const SYSTEM_SERIF = '"Times New Roman",serif';
-const SYSTEM_SANS = 'Arial,sans-serif';
-
 /** A theme uses at most two of these, which keeps a page within its size budget. */
 export const WEB_FONTS: Record<Typeface, WebFont> = {
-  script: { packageName: 'great-vibes', variant: '400-normal', fallback: SYSTEM_SERIF },
-  serif: { packageName: 'playfair-display', variant: '400-normal', fallback: SYSTEM_SERIF },
-  serifItalic: { packageName: 'playfair-display', variant: '400-italic', fallback: SYSTEM_SERIF },
-  sans: { packageName: 'be-vietnam-pro', variant: '400-normal', fallback: SYSTEM_SANS },
-  sansLight: { packageName: 'be-vietnam-pro', variant: '300-normal', fallback: SYSTEM_SANS },
+  script: { packageName: 'great-vibes', variant: '400-normal', fallback: 'serif' },
+  serif: { packageName: 'playfair-display', variant: '400-normal', fallback: 'serif' },
+  serifItalic: { packageName: 'playfair-display', variant: '400-italic', fallback: 'serif' },
+  sans: { packageName: 'be-vietnam-pro', variant: '400-normal', fallback: 'sans-serif' },
+  sansLight: { packageName: 'be-vietnam-pro', variant: '300-normal', fallback: 'sans-serif' },
 };
 
 export function getFontFileName({ packageName, variant }: WebFont, subset: string): string {

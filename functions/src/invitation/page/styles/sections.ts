@@ -1,7 +1,8 @@
 import { css } from './css';
 
 export const sectionStyles = css`
-  /* Deferring the sections' layout lets the cover paint first. A jump to an anchor needs their real heights. */
+  /* Deferring the sections' layout lets the cover paint first.
+     A jump to an anchor needs their real heights. */
   .card:not(:has(:target)) #inside > * {
     content-visibility: auto;
     contain-intrinsic-height: auto 160vh;
