@@ -51,5 +51,10 @@ export const browserDevice: Device = {
   showNotification: async message => console.info('Notification', JSON.stringify(message)),
   setScheduledNotifications: async notifications =>
     console.info('Scheduled notifications', JSON.stringify(notifications)),
-  onNotificationPress: () => () => {},
+  // To press a notification: dispatchEvent(new CustomEvent('notificationpress', { detail: link }))
+  onNotificationPress(listener) {
+    const handlePress = (event: Event): void => listener((event as CustomEvent<string>).detail);
+    window.addEventListener('notificationpress', handlePress);
+    return () => window.removeEventListener('notificationpress', handlePress);
+  },
 };

@@ -5,6 +5,9 @@ import { SAMPLE_PASSWORD } from '../sample/accounts';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
+const SETTLE_INTERVAL_MS = 400;
+const MAX_SETTLE_ATTEMPTS = 40;
+
 /** Logged by the browser and by libraries, not by the app. */
 const FOREIGN_LOG_PATTERNS = [
   /Failed to load resource|@firebase\/firestore|WebSocket|\[vite\]/, // Refused requests and lost connections.
@@ -53,4 +56,20 @@ export function navigateInApp(page: Page, path: string): Promise<void> {
     history.pushState(null, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
+}
+
+/** Resolves once no spinner is in the viewport and the page has stopped changing. */
+export async function waitForContent(page: Page): Promise<void> {
+  let previousHtml = '';
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt++) {
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    const html = await page.innerHTML('body');
+    const spinnerTops = await page
+      .getByRole('progressbar', { name: /^(Đang tải|Loading)$/ })
+      .evaluateAll(spinners => spinners.map(spinner => spinner.getBoundingClientRect().top));
+    if (html === previousHtml && spinnerTops.every(top => top > PHONE_VIEWPORT.height)) {
+      return;
+    }
+    previousHtml = html;
+  }
 }

@@ -13,10 +13,10 @@ import {
   navigateInApp,
   PHONE_VIEWPORT,
   signInWithEmail,
+  waitForContent,
 } from './browser';
 
 const SETTLE_DELAY_MS = 400;
-const LOADING_INDICATOR = /^(Đang tải|Loading)$/;
 
 const { values, positionals: names } = parseArgs({
   allowPositionals: true,
@@ -48,7 +48,6 @@ for (const [person, ownScreens] of Object.entries(groupBy(screens, screen => scr
     await waitForContent(page);
     for (const { name, path } of ownScreens) {
       await navigateInApp(page, path);
-      await page.waitForTimeout(SETTLE_DELAY_MS);
       await waitForContent(page);
       await captureScreen(page, name, language);
       await checkAccessibility(page, name);
@@ -60,17 +59,6 @@ await browser.close();
 
 console.log([`Captured ${screens.length} screens in .screenshots`, ...findings].join('\n'));
 process.exitCode = findings.size > 0 ? 1 : 0;
-
-async function waitForContent(page: Page): Promise<void> {
-  await page.getByRole('heading').first().waitFor();
-  await page
-    .getByRole('progressbar', { name: LOADING_INDICATOR })
-    .first()
-    .waitFor({ state: 'hidden', timeout: 5_000 })
-    .catch(() => {
-      // A paged list keeps a spinner below its last row.
-    });
-}
 
 async function captureScreen(page: Page, name: string, language: string): Promise<void> {
   for (const width of values.width) {

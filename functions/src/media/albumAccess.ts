@@ -10,7 +10,7 @@ import {
 } from '../../../src/domain/media/album';
 import { canEdit, getCoupleIds, isCouple } from '../../../src/domain/project/permissions';
 import { getUser } from '../account/users';
-import { getRelation } from '../community/relations';
+import { getGraphPair, getRelation, toRelation } from '../community/relations';
 import type { OperationContext, ServerContext } from '../core/context';
 import { parseDocuments, requireDocument } from '../core/documents';
 import { getProject } from '../project/access';
@@ -74,16 +74,17 @@ export function canRemoveItem(album: AccessibleAlbum, item: AlbumItem, userId: s
 }
 
 async function getUserAccess(context: OperationContext, userId: string): Promise<OwnerAccess> {
-  const [author, relation] = await Promise.all([
+  const [author, [viewerGraph, graph]] = await Promise.all([
     getUser(context, userId),
-    getRelation(context, context.user.id, userId),
+    getGraphPair(context, context.user.id, userId),
   ]);
-  const viewer = { id: context.user.id, ...relation };
+  const viewer = { id: context.user.id, ...toRelation(viewerGraph, graph) };
+  const isOwn = userId === viewer.id;
   const isProfileVisible = canView(viewer, {
     author,
     audience: author?.profileAudience ?? 'onlyMe',
+    isHidden: graph.isProfileHidden && !isOwn,
   });
-  const isOwn = userId === viewer.id;
   return {
     canAdd: isOwn,
     canManage: isOwn,
