@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { uniqBy } from 'es-toolkit';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../i18n';
 import type { Loadable, PagedLoadable } from '../types/Loadable';
@@ -20,6 +21,8 @@ export function LoadableList<Item extends { id: string }>({
   const { t } = useTranslation();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { data, error, refetch, hasNextPage, fetchNextPage } = loadable;
+  // An item whose sort value changes between two requests can arrive on two pages.
+  const items = useMemo(() => uniqBy(data ?? [], item => item.id), [data]);
 
   async function refreshItems(): Promise<void> {
     setIsRefreshing(true);
@@ -43,7 +46,7 @@ export function LoadableList<Item extends { id: string }>({
   const headerNotice = renderStaleNotice(refetch);
   return (
     <ItemList
-      items={data ?? []}
+      items={items}
       header={
         header || headerNotice ? (
           <>

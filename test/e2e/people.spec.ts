@@ -1,6 +1,5 @@
 import { createAccount } from '../../dev/sample/accounts';
 import { createComment, createPost } from '../../dev/sample/community';
-import { makeFriends } from '../../dev/sample/friends';
 import {
   addPhotos,
   expect,

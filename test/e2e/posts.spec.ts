@@ -166,7 +166,7 @@ test('a reply at depth 2 shows a banner, then a mention, and collapses with its 
   await pressButton(page, 'Trả lời Dương Hải Yến');
   await expect(getText(page, 'Đang trả lời Dương Hải Yến')).toBeVisible();
   await fillField(page, 'Viết bình luận', 'Cảm ơn Yến');
-  await pressButton(page, 'Gửi bình luận');
+  await pressButton(page, 'Gửi');
   await expect(getText(page, '@Dương Hải Yến Cảm ơn Yến')).toBeInViewport();
   await expect(getText(page, 'Đang trả lời')).toBeHidden();
 

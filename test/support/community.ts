@@ -4,19 +4,6 @@ export function createAccounts(accountCount) {
   return Promise.all(Array.from({ length: accountCount }, () => createAccount()));
 }
 
-/** Resolves to the code of the `AppError` that `call` rejects with, or to null when it succeeds. */
-export async function getErrorCode(call) {
-  try {
-    await call;
-    return null;
-  } catch (error) {
-    if (!error.details) {
-      throw error;
-    }
-    return error.details.code;
-  }
-}
-
 /** Reads a paged operation to its end. `onPage` runs between two pages. */
 export async function listAllItems(account, operation, input, { overrides, onPage } = {}) {
   const items = [];

@@ -7,10 +7,7 @@ import {
   type Target,
 } from '../../../src/domain/markers';
 import type { OperationContext, ServerContext } from '../core/context';
-import { deleteDocuments } from '../core/documents';
-
-/** The number of values that Firestore allows in an `in` filter. */
-export const MAX_IN_VALUES = 30;
+import { deleteDocuments, MAX_IN_VALUES } from '../core/documents';
 
 /** Uses queries because they are billed per match, while `getAll` is also billed per missing id. */
 export async function findExistingIds(collection: Query, ids: string[]): Promise<Set<string>> {

@@ -2,7 +2,7 @@ import { minBy, uniq } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { toSearchWords } from '../../../src/domain/names';
-import { requireDocument } from '../core/documents';
+import { countDocuments, requireDocument } from '../core/documents';
 
 const TARGET_MATCH_COUNT = 30;
 const MAX_SCANNED_DOCUMENTS = 2_000;
@@ -49,7 +49,7 @@ async function findSmallestQuery(queries: Query[]): Promise<Query | undefined> {
   const countedQueries = await Promise.all(
     queries.map(async query => ({
       query,
-      count: (await query.limit(MAX_SCANNED_DOCUMENTS).count().get()).data().count,
+      count: await countDocuments(query.limit(MAX_SCANNED_DOCUMENTS)),
     })),
   );
   return minBy(countedQueries, ({ count }) => count)?.query;

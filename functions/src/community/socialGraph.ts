@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { COMMUNITY_LIMITS } from '../../../src/domain/community/limits';
 import { AppError } from '../../../src/domain/errors';
 import type { ServerContext } from '../core/context';
+import { updateDocuments } from '../core/documents';
 
 const idListSchema = z.array(z.string()).default([]);
 
@@ -92,19 +93,12 @@ export async function listUserIdsWithEdge(
 }
 
 /** Removes `targetId` from `list` of every user. */
-export async function removeAllEdges(
-  context: ServerContext,
+export function removeAllEdges(
+  { db }: ServerContext,
   list: GraphList,
   targetId: string,
 ): Promise<void> {
-  const userIds = await listUserIdsWithEdge(context, list, targetId);
-  const writer = context.db.bulkWriter();
-  await Promise.all([
-    ...userIds.map(userId =>
-      writer.update(getGraphReference(context, userId), {
-        [list]: FieldValue.arrayRemove(targetId),
-      }),
-    ),
-    writer.close(),
-  ]);
+  return updateDocuments(db.collection('socialGraphs').where(list, 'array-contains', targetId), {
+    [list]: FieldValue.arrayRemove(targetId),
+  });
 }

@@ -4,7 +4,8 @@ import { getUserSearchPrefixes } from '../account/users';
 import type { OperationContext } from '../core/context';
 import type { Handler } from '../core/serverArea';
 import { attachMedia, deleteAttachedMedia } from '../media/attachments';
-import { changeProject } from '../project/changeProject';
+import { setMembers } from '../planning/members';
+import { getProject } from '../project/access';
 
 export const updateProfile: Handler<'profile.update'> = async (
   context,
@@ -51,15 +52,13 @@ async function renameProjectMember(context: OperationContext, displayName: strin
     .get();
 
   for (const { id: projectId } of projects.docs) {
-    await db.runTransaction(transaction =>
-      changeProject(context, transaction, projectId, draft => {
-        const project = draft.getEntity('projects', projectId);
-        const member = project?.members[user.id];
-        if (project && member && member.displayName !== displayName) {
-          const members = { ...project.members, [user.id]: { ...member, displayName } };
-          draft.putRecord('projects', { ...project, members, revision: project.revision + 1 });
-        }
-      }),
-    );
+    await db.runTransaction(async transaction => {
+      const project = await getProject(context, projectId, transaction);
+      const member = project?.members[user.id];
+      if (project && member && member.displayName !== displayName) {
+        const members = { ...project.members, [user.id]: { ...member, displayName } };
+        await setMembers(context, transaction, project, members);
+      }
+    });
   }
 }

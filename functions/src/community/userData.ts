@@ -5,7 +5,7 @@ import { commentSchema } from '../../../src/domain/community/comment';
 import { postSchema } from '../../../src/domain/community/post';
 import { getUsers } from '../account/users';
 import type { ServerContext } from '../core/context';
-import { deleteDocuments, parseDocuments } from '../core/documents';
+import { deleteDocuments, parseDocuments, updateDocuments } from '../core/documents';
 import { deleteAttachedMedia } from '../media/attachments';
 import { getMediaViews } from '../media/views';
 import { GROUPS, PAGES, type ChannelKind } from './channels/channelAccess';
@@ -110,11 +110,8 @@ async function deleteUserContent(context: ServerContext, userId: string): Promis
   // `removeLike` leaves a like whose post was deleted at the same moment.
   await deleteDocuments(queries.likes);
 
-  const mentions = await context.db
-    .collection('comments')
-    .where('mentionedUserId', '==', userId)
-    .get();
-  await Promise.all(mentions.docs.map(comment => comment.ref.update({ mentionedUserId: null })));
+  const mentions = context.db.collection('comments').where('mentionedUserId', '==', userId);
+  await updateDocuments(mentions, { mentionedUserId: null });
 }
 
 /** A channel that outlasts the user loses a cover that they uploaded. */

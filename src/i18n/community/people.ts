@@ -6,7 +6,6 @@ export const profile = {
   matchmaking: { vi: 'Mai mối', en: 'Matchmaking' },
   edit: { vi: 'Sửa trang cá nhân', en: 'Edit profile' },
   displayName: { vi: 'Họ và tên', en: 'Full name' },
-  username: { vi: 'Tên người dùng', en: 'Username' },
   bio: { vi: 'Đôi dòng về bạn', en: 'Bio' },
   audience: { vi: 'Ai xem được trang cá nhân', en: 'Who can see your profile' },
   audienceHint: {

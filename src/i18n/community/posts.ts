@@ -62,9 +62,7 @@ export const composer = {
 };
 
 export const comment = {
-  title: { vi: 'Bình luận', en: 'Comments' },
   input: { vi: 'Viết bình luận', en: 'Write a comment' },
-  send: { vi: 'Gửi bình luận', en: 'Send comment' },
   reply: { vi: 'Trả lời', en: 'Reply' },
   replyTo: { vi: 'Trả lời {{name}}', en: 'Reply to {{name}}' },
   replyingTo: { vi: 'Đang trả lời {{name}}', en: 'Replying to {{name}}' },

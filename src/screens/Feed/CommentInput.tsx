@@ -1,16 +1,13 @@
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
-import { translateIssue } from '../../components/form/translateIssue';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { colors, radii, sizes, spacing, typography } from '../../constants/theme';
-import { commentTextSchema } from '../../domain/community/comment';
+import { SendBar } from '../../components/SendBar';
+import { colors, radii, spacing } from '../../constants/theme';
 
 type CommentInputProps = {
   inputRef: Ref<TextInput>;
@@ -30,7 +27,6 @@ export function CommentInput({
   const [text, setText] = useState('');
   const isSavingRef = useRef(false);
   const hasText = text.trim() !== '';
-  const issue = commentTextSchema.safeParse(text).error?.issues[0];
 
   async function sendText(): Promise<void> {
     await onSend(text);
@@ -58,26 +54,14 @@ export function CommentInput({
           />
         </Row>
       )}
-      {hasText && issue && <Notice tone="danger" message={translateIssue(issue)} />}
-      <Row>
-        <TextInput
-          ref={inputRef}
-          aria-label={t('comment.input')}
-          placeholder={t('comment.input')}
-          placeholderTextColor={colors.secondary}
-          multiline
-          value={text}
-          onChangeText={setText}
-          style={styles.input}
-        />
-        <IconButton
-          variant="filled"
-          icon={SendHorizontal}
-          label={t('comment.send')}
-          isDisabled={issue !== undefined}
-          onPress={sendText}
-        />
-      </Row>
+      <SendBar
+        ref={inputRef}
+        label={t('comment.input')}
+        value={text}
+        onChange={setText}
+        canSend={hasText}
+        onSend={sendText}
+      />
       <DiscardGuard hasChanges={hasText} isSavingRef={isSavingRef} />
     </>
   );
@@ -86,17 +70,4 @@ export function CommentInput({
 const styles = StyleSheet.create({
   banner: { paddingLeft: spacing.md, borderRadius: radii.md, backgroundColor: colors.tint },
   bannerText: { flex: 1 },
-  input: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: 120,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 11,
-    borderRadius: radii.lg,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    fontSize: typography.body.fontSize,
-    color: colors.ink,
-    outlineColor: colors.primary,
-  },
 });

@@ -9,6 +9,7 @@ import { ComposerPrompt } from '../../features/posts/ComposerPrompt';
 import { PostList } from '../../features/posts/PostList';
 import { SearchButton } from '../../features/tabs/SearchButton';
 import { TabScreen } from '../../features/tabs/TabScreen';
+import { useAppSelector } from '../../store/hooks';
 import { useProjects } from '../../store/projectHooks';
 import { useFeed } from './useFeed';
 import { WelcomeCard } from './WelcomeCard';
@@ -16,7 +17,8 @@ import { WelcomeCard } from './WelcomeCard';
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
   const { sort, changeSort, posts } = useFeed();
-  const hasProject = useProjects().length > 0;
+  const isProjectListLoaded = useAppSelector(state => state.projects.isListLoaded);
+  const isFirstRun = useProjects().length === 0 && isProjectListLoaded;
 
   return (
     <TabScreen title={t('common.appName')} actions={<SearchButton />}>
@@ -25,7 +27,7 @@ export function FeedScreen(): ReactElement {
           loadable={posts}
           header={
             <>
-              {!hasProject && <WelcomeCard />}
+              {isFirstRun && <WelcomeCard />}
               <ComposerPrompt label={t('composer.prompt')} />
               <Segments
                 options={feedSortSchema.options.map(value => ({
@@ -43,7 +45,7 @@ export function FeedScreen(): ReactElement {
               title={t('feed.emptyTitle')}
               message={t('feed.emptyMessage')}
             >
-              {hasProject && <FindFriendsButton />}
+              {!isFirstRun && <FindFriendsButton />}
             </EmptyState>
           }
         />

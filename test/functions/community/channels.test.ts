@@ -1,6 +1,7 @@
 import { createComment, createGroup, createPage, createPost } from '../../../dev/sample/community';
 import { makeFriends } from '../../../dev/sample/friends';
-import { createAccounts, getErrorCode, getIds, listAllItems } from '../../support/community';
+import { createAccounts, getIds, listAllItems } from '../../support/community';
+import { getRefusalCode } from '../../support/refusals';
 
 let owner;
 let member;
@@ -68,27 +69,27 @@ describe('groups', () => {
       topic: 'venue',
       privacy: 'public',
     };
-    expect(await getErrorCode(member.call(operation, input))).toBe('forbidden');
+    expect(await getRefusalCode(member.call(operation, input))).toBe('forbidden');
   });
 
   test('an outsider can neither post nor comment in a public group', async () => {
     const groupId = await createGroup(owner);
-    expect(await getErrorCode(createPost(outsider, { groupId }))).toBe('groupMembersOnly');
-    expect(await getErrorCode(createComment(outsider, await createPost(owner, { groupId })))).toBe(
-      'groupMembersOnly',
-    );
+    expect(await getRefusalCode(createPost(outsider, { groupId }))).toBe('groupMembersOnly');
+    expect(
+      await getRefusalCode(createComment(outsider, await createPost(owner, { groupId }))),
+    ).toBe('groupMembersOnly');
   });
 
   test('a private group cannot become public', async () => {
     const groupId = await createGroup(owner, { privacy: 'private' });
-    expect(await getErrorCode(createGroup(owner, { groupId, privacy: 'public' }))).toBe(
+    expect(await getRefusalCode(createGroup(owner, { groupId, privacy: 'public' }))).toBe(
       'groupStaysPrivate',
     );
   });
 
   test('the owner can leave only after naming an admin, who becomes the owner', async () => {
     const groupId = await createGroup(owner, {}, [member]);
-    expect(await getErrorCode(owner.call('group.leave', { groupId }))).toBe('lastChannelAdmin');
+    expect(await getRefusalCode(owner.call('group.leave', { groupId }))).toBe('lastChannelAdmin');
 
     await owner.call('group.setAdmin', { groupId, userId: member.id, isAdmin: true });
     await owner.call('group.leave', { groupId });
@@ -99,7 +100,7 @@ describe('groups', () => {
     const groupId = await createGroup(owner, {}, [member]);
     await owner.call('group.setAdmin', { groupId, userId: member.id, isAdmin: true });
     expect(
-      await getErrorCode(member.call('group.removeMember', { groupId, userId: owner.id })),
+      await getRefusalCode(member.call('group.removeMember', { groupId, userId: owner.id })),
     ).toBe('forbidden');
   });
 });
@@ -122,14 +123,14 @@ describe('Pages', () => {
 
   test('a follower cannot post as the Page', async () => {
     const pageId = await createPage(owner, {}, [member]);
-    expect(await getErrorCode(createPost(member, { pageId }))).toBe('forbidden');
+    expect(await getRefusalCode(createPost(member, { pageId }))).toBe('forbidden');
   });
 
   test('only a friend can be made an admin', async () => {
     const pageId = await createPage(owner);
     const addAdmin = () =>
       owner.call('page.setAdmin', { pageId, userId: member.id, isAdmin: true });
-    expect(await getErrorCode(addAdmin())).toBe('forbidden');
+    expect(await getRefusalCode(addAdmin())).toBe('forbidden');
 
     await makeFriends(owner, member);
     await addAdmin();
@@ -144,7 +145,9 @@ describe('Pages', () => {
     await owner.call('page.setAdmin', { pageId, userId: member.id, isAdmin: false });
 
     expect(
-      await getErrorCode(member.call('post.update', { postId, text: 'Khác', audience: 'public' })),
+      await getRefusalCode(
+        member.call('post.update', { postId, text: 'Khác', audience: 'public' }),
+      ),
     ).toBe('forbidden');
   });
 });

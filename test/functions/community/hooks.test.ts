@@ -11,14 +11,15 @@ import { blockUser, makeFriends } from '../../../dev/sample/friends';
 import { uploadPhoto } from '../../../dev/sample/photos';
 import { createServerContext } from '../../../dev/serverContext';
 import { communityArea } from '../../../functions/src/community';
-import { createAccounts, getErrorCode, getIds, listFeedIds } from '../../support/community';
+import { createAccounts, getIds, listFeedIds } from '../../support/community';
+import { getRefusalCode } from '../../support/refusals';
 
 describe('moderation', () => {
   let author;
   let reader;
   let ids;
 
-  const isFound = async call => (await getErrorCode(call)) !== 'notFound';
+  const isFound = async call => (await getRefusalCode(call)) !== 'notFound';
   const VISIBILITY_CHECKS = Object.entries({
     user: async () => (await reader.call('profile.get', { userId: ids.user })).details !== null,
     post: () => isFound(reader.call('post.get', { postId: ids.post })),
@@ -59,8 +60,8 @@ describe('moderation', () => {
       await blockUser(author, blockedUser);
       const report = { targetType, targetId: ids[targetType], reason: 'spam' };
 
-      expect(await getErrorCode(reader.call('report.create', report))).toBeNull();
-      expect(await getErrorCode(blockedUser.call('report.create', report))).toBe('notFound');
+      expect(await getRefusalCode(reader.call('report.create', report))).toBeNull();
+      expect(await getRefusalCode(blockedUser.call('report.create', report))).toBe('notFound');
     },
   );
 

@@ -7,7 +7,8 @@ import { createProject } from '../../../dev/sample/projects';
 import { createServerContext } from '../../../dev/serverContext';
 import { getProject } from '../../../functions/src/project/access';
 import { COMMUNITY_LIMITS } from '../../../src/domain/community/limits';
-import { createAccounts, getErrorCode, getIds } from '../../support/community';
+import { createAccounts, getIds } from '../../support/community';
+import { getRefusalCode } from '../../support/refusals';
 import { buildUser, storeDocuments } from '../../support/postFixtures';
 
 let sender;
@@ -62,7 +63,7 @@ describe('friendship', () => {
   );
 
   test('accepting without a request is refused', async () => {
-    expect(await getErrorCode(recipient.call('friend.accept', { userId: sender.id }))).toBe(
+    expect(await getRefusalCode(recipient.call('friend.accept', { userId: sender.id }))).toBe(
       'notFound',
     );
   });
@@ -75,7 +76,7 @@ describe('friendship', () => {
 
   test('a request cannot cross a block', async () => {
     await blockUser(recipient, sender);
-    expect(await getErrorCode(sender.call('friend.request', { userId: recipient.id }))).toBe(
+    expect(await getRefusalCode(sender.call('friend.request', { userId: recipient.id }))).toBe(
       'notFound',
     );
   });
@@ -97,7 +98,7 @@ describe('friendship', () => {
     await storeDocuments('socialGraphs', [
       { id: recipient.id, friendIds: range(COMMUNITY_LIMITS.friendsPerUser).map(String) },
     ]);
-    expect(await getErrorCode(makeFriends(sender, recipient))).toBe('limitReached');
+    expect(await getRefusalCode(makeFriends(sender, recipient))).toBe('limitReached');
   });
 });
 
@@ -158,7 +159,7 @@ describe('profile', () => {
 
   test('another user’s upload cannot become an avatar', async () => {
     const avatarId = await uploadPhoto(recipient);
-    expect(await getErrorCode(sender.call('profile.update', { ...fields, avatarId }))).toBe(
+    expect(await getRefusalCode(sender.call('profile.update', { ...fields, avatarId }))).toBe(
       'uploadFailed',
     );
   });

@@ -6,7 +6,9 @@ import { createServerContext } from '../../../dev/serverContext';
 import { RATE_LIMITS } from '../../../functions/src/community/rateLimits';
 import { consumeRateLimit } from '../../../functions/src/core/rateLimit';
 import { createId } from '../../../src/domain/ids';
-import { createAccounts, getErrorCode, getIds, listAllItems } from '../../support/community';
+import { createAccounts, getIds, listAllItems } from '../../support/community';
+import { getRefusalCode } from '../../support/refusals';
+import { listNotifications } from '../../support/storedData';
 
 let author;
 let reader;
@@ -28,7 +30,7 @@ describe('posts', () => {
     ['11 media items', { mediaIds: range(11).map(createId) }],
     ['the audience group but no group', { audience: 'group' }],
   ])('a post with %s is refused', async (_name, fields) => {
-    expect(await getErrorCode(createPost(author, fields))).toBe('invalidInput');
+    expect(await getRefusalCode(createPost(author, fields))).toBe('invalidInput');
   });
 
   test('a retry stores one post, with the latest text', async () => {
@@ -41,7 +43,9 @@ describe('posts', () => {
     '%s refuses another user’s post',
     async operation => {
       expect(
-        await getErrorCode(reader.call(operation, { postId, text: 'Của tôi', audience: 'public' })),
+        await getRefusalCode(
+          reader.call(operation, { postId, text: 'Của tôi', audience: 'public' }),
+        ),
       ).toBe('forbidden');
     },
   );
@@ -51,7 +55,7 @@ describe('posts', () => {
       groupId: await createGroup(author, { privacy: 'private' }),
     });
     expect(
-      await getErrorCode(
+      await getRefusalCode(
         author.call('post.update', { postId: groupPostId, text: 'Mở', audience: 'public' }),
       ),
     ).toBe('invalidInput');
@@ -143,25 +147,23 @@ describe('comments', () => {
 
   test('a reply notifies the comment’s author and the post’s author', async () => {
     await createComment(otherReader, postId, { repliedToId: await createComment(reader, postId) });
-    const listKinds = async account =>
-      (
-        await createServerContext().db.collection(`users/${account.id}/notifications`).get()
-      ).docs.map(document => document.get('kind'));
 
-    expect(await listKinds(reader)).toEqual(['reply']);
-    expect(await listKinds(author)).toEqual(['comment']);
+    expect(await listNotifications(reader, 'reply')).toMatchObject([{ actorId: otherReader.id }]);
+    expect(await listNotifications(author, 'comment')).toMatchObject([{ actorId: otherReader.id }]);
   });
 
   test('the post’s author can delete a comment, and a third user cannot', async () => {
     const commentId = await createComment(reader, postId);
-    expect(await getErrorCode(otherReader.call('comment.delete', { commentId }))).toBe('forbidden');
-    expect(await getErrorCode(author.call('comment.delete', { commentId }))).toBeNull();
+    expect(await getRefusalCode(otherReader.call('comment.delete', { commentId }))).toBe(
+      'forbidden',
+    );
+    expect(await getRefusalCode(author.call('comment.delete', { commentId }))).toBeNull();
   });
 
   test('only its author can edit a comment', async () => {
     const commentId = await createComment(reader, postId);
     await reader.call('comment.update', { commentId, text: 'Đã sửa' });
-    expect(await getErrorCode(author.call('comment.update', { commentId, text: 'Khác' }))).toBe(
+    expect(await getRefusalCode(author.call('comment.update', { commentId, text: 'Khác' }))).toBe(
       'forbidden',
     );
     expect(await listComments()).toMatchObject([{ text: 'Đã sửa', isEdited: true }]);
@@ -178,7 +180,7 @@ describe('comments', () => {
 
   test('a blocked user cannot comment', async () => {
     await blockUser(author, reader);
-    expect(await getErrorCode(createComment(reader, postId))).toBe('notFound');
+    expect(await getRefusalCode(createComment(reader, postId))).toBe('notFound');
   });
 });
 
@@ -191,6 +193,6 @@ test.each([
   for (let useCount = 1; useCount < RATE_LIMITS[name].maxCount; useCount++) {
     await consumeRateLimit(createServerContext(overrides), RATE_LIMITS[name], reader.id);
   }
-  expect(await getErrorCode(callOperation(overrides))).toBeNull();
-  expect(await getErrorCode(callOperation(overrides))).toBe('rateLimited');
+  expect(await getRefusalCode(callOperation(overrides))).toBeNull();
+  expect(await getRefusalCode(callOperation(overrides))).toBe('rateLimited');
 });

@@ -10,7 +10,8 @@ import {
 import { blockUser, makeFriends } from '../../../dev/sample/friends';
 import { uploadPhoto } from '../../../dev/sample/photos';
 import { createId } from '../../../src/domain/ids';
-import { createAccounts, getErrorCode, getIds, listFeedIds } from '../../support/community';
+import { createAccounts, getIds, listFeedIds } from '../../support/community';
+import { getRefusalCode } from '../../support/refusals';
 
 const VIEWERS = [
   'self',
@@ -175,7 +176,7 @@ test('a former member sees their own post in a private group, but not its commen
     canDelete: true,
     canComment: false,
   });
-  expect(await getErrorCode(member.call('comment.list', { postId }))).toBe('notFound');
+  expect(await getRefusalCode(member.call('comment.list', { postId }))).toBe('notFound');
 });
 
 describe.each(PERSONAL_AUDIENCES)('a profile for $audience', ({ audience, expectedViewers }) => {
