@@ -22,6 +22,11 @@
       body * {
         font-family: Roboto, sans-serif !important;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, its lists mount every row. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
