@@ -6,7 +6,12 @@ import { collectionNameSchema } from './collections';
 import { projectFieldsSchema } from './project';
 
 export type ProjectErrorCode =
-  'itemDeleted' | 'tableFull' | 'tableTooSmall' | 'guestNotAttending' | 'lastCeremony';
+  | 'itemDeleted'
+  | 'tableFull'
+  | 'tableTooSmall'
+  | 'guestNotAttending'
+  | 'seatedManually'
+  | 'lastCeremony';
 
 export const MAX_OWNED_PROJECTS = 20;
 

@@ -25,6 +25,10 @@ export function checkGuestSeats(
       if (table?.ceremonyId !== ceremonyId) {
         throw new AppError('itemDeleted');
       }
+      // A proposal that was made offline can include a guest whom another member has since seated.
+      if (attendance.isAutoSeated && previous?.tableId && !previous.isAutoSeated) {
+        throw new AppError('seatedManually', { name: after.name });
+      }
       assertSeatAllowed(draft, table, attendance);
       return [
         buildUpdate('guests', after, { attendance: { [ceremonyId]: { wasUnseated: false } } }),

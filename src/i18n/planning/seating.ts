@@ -19,8 +19,8 @@ export const seating = {
     enOne: 'Order 1 table of {{capacity}}',
   },
   tablesDetail: {
-    vi: '{{confirmedCount}} bàn nếu chỉ tính khách đã nhận lời. Đang có {{tableCount}} bàn.',
-    en: '{{confirmedCount}} for accepted guests alone. You have {{tableCount}}.',
+    vi: 'Đã nhận lời {{confirmedCount}} bàn · Đã tạo {{tableCount}} bàn',
+    en: '{{confirmedCount}} for accepted guests · {{tableCount}} created',
   },
   emptyTitle: { vi: 'Chưa có bàn nào', en: 'No tables yet' },
   emptyMessage: {

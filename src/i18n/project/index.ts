@@ -103,6 +103,10 @@ export const projectErrors = {
     vi: 'Khách này không dự tiệc nên không cần xếp bàn.',
     en: 'This guest is not attending and needs no seat.',
   },
+  seatedManually: {
+    vi: 'Có người vừa xếp chỗ cho {{name}}. Hãy xếp tự động lại.',
+    en: 'Someone has just seated {{name}} by hand. Auto-seat again.',
+  },
   lastCeremony: {
     vi: 'Đám cưới cần có ít nhất một buổi lễ.',
     en: 'A wedding needs at least one ceremony.',

@@ -83,6 +83,15 @@ test('a manual seat that wins over a concurrent automatic one counts as manual',
   });
 });
 
+test('an automatic seat does not replace a concurrent manual one', () => {
+  const guest = project.addGuest();
+  project.saveEdit(buildSeat(guest, project.addTable(6)));
+
+  expect(project.saveEdit(buildSeat(guest, project.addTable(6), { isAutoSeated: true }))).toBe(
+    'seatedManually',
+  );
+});
+
 describe('a budget item', () => {
   const payment = { budgetItemId: 'item', title: 'Cọc', amount: 1_000_000, dueDate: '2027-10-01' };
 

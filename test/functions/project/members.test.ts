@@ -11,6 +11,7 @@ import { getProject } from '../../../functions/src/project/access';
 import { DAY_MS } from '../../../src/domain/dates';
 import { buildCreate, buildUpdate } from '../../../src/domain/edits/mutations';
 import { createId } from '../../../src/domain/ids';
+import { listNotifications } from '../../support/storedData';
 
 let owner, relative, projectId, invitationId, invitation;
 
@@ -31,13 +32,6 @@ const acceptInvitation = (account, overrides) =>
 const isInvitationStored = async () =>
   (await createServerContext().db.doc(`memberInvitations/${invitationId}`).get()).exists;
 
-async function listNotifications(account) {
-  const snapshot = await createServerContext()
-    .db.collection(`users/${account.id}/notifications`)
-    .get();
-  return snapshot.docs.map(document => document.data());
-}
-
 describe('an invitation by username', () => {
   test('grants its access once it is accepted', async () => {
     await inviteRelative();
@@ -56,8 +50,8 @@ describe('an invitation by username', () => {
     await inviteRelative();
     await inviteRelative();
 
-    expect(await listNotifications(relative)).toMatchObject([
-      { kind: 'projectInvitation', link: `/join/${invitationId}`, eventCount: 1 },
+    expect(await listNotifications(relative, 'projectInvitation')).toMatchObject([
+      { link: `/join/${invitationId}`, eventCount: 1 },
     ]);
   });
 
@@ -202,8 +196,8 @@ describe('an editor with a task', () => {
     const [task] = await readEntities(projectId, 'tasks');
     await sendMutations(owner, projectId, [buildUpdate('tasks', task, { note: '7 tráp' })]);
 
-    expect(await listNotifications(relative)).toMatchObject([
-      { kind: 'taskAssigned', subject: 'Đặt tráp', eventCount: 1 },
+    expect(await listNotifications(relative, 'taskAssigned')).toMatchObject([
+      { subject: 'Đặt tráp', eventCount: 1 },
     ]);
   });
 
