@@ -5,7 +5,7 @@ import { idSchema, timestampSchema } from '../schemas';
 
 /** Keeps one stored edit far below Android's limit for an AsyncStorage row. */
 export const MAX_MUTATIONS_PER_EDIT = 100;
-export const MAX_MUTATIONS_PER_REQUEST = 300;
+export const MAX_MUTATIONS_PER_REQUEST = 500;
 
 const fieldChangeSchema = z.object({
   /** A dot-separated path, such as `attendance.<ceremonyId>.rsvp`. */
