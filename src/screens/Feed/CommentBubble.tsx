@@ -37,8 +37,8 @@ export function CommentBubble({
       </Touchable>
       <Column gap="none" isFlexible>
         <Column gap="none" style={styles.bubble}>
-          <Row isWrapping style={styles.wrappingRow}>
-            <AppText variant="label" numberOfLines={1}>
+          <Row gap="none" isWrapping>
+            <AppText variant="label" numberOfLines={1} style={styles.authorName}>
               {author.displayName}
             </AppText>
             <AppText variant="caption" color="secondary">
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: spacing.xs,
     backgroundColor: colors.neutral,
   },
-  wrappingRow: { rowGap: 0 },
+  authorName: { marginRight: spacing.sm },
   action: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.md },
 });
