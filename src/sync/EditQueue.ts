@@ -84,7 +84,7 @@ export class EditQueue {
 
   /** Never rejects: after a failure it schedules its own retry. */
   sendPendingEdits(): Promise<void> {
-    const { store } = this.dependencies;
+    const { store, projectSync } = this.dependencies;
     return runExclusive(this.sendMutex, async () => {
       clearTimeout(this.retryTimer);
       try {
@@ -102,6 +102,7 @@ export class EditQueue {
           getRetryDelay(this.failureCount),
         );
       }
+      projectSync.setListenersPaused(false);
       store.dispatch(setSendFailed(this.failureCount > 0));
     });
   }
@@ -118,6 +119,10 @@ export class EditQueue {
     const projectId = batch[0]?.projectId;
     if (!projectId) {
       return false;
+    }
+    // A listener's cost per commit grows with its result set, so a long backlog is read once, at its end.
+    if (this.getEntries().filter(entry => !entry.refusal).length > batch.length) {
+      projectSync.setListenersPaused(true);
     }
     const { results, records } = await api.callOperation('project.applyEdits', {
       projectId,

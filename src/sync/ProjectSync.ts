@@ -39,6 +39,7 @@ export class ProjectSync {
   private readonly listeners = new Map<string, Unsubscribe>();
   private readonly scheduleSave = debounce(() => this.saveCache().catch(noop), SAVE_DELAY_MS);
   private stopWatchingList: Unsubscribe = noop;
+  private isPaused = false;
   private isStopped = false;
 
   constructor(
@@ -80,6 +81,14 @@ export class ProjectSync {
     this.stopWatchingList();
     this.listeners.forEach(unsubscribe => unsubscribe());
     this.scheduleSave.cancel();
+  }
+
+  /** While paused, the collection listeners are detached. They resume from their cursors. */
+  setListenersPaused(isPaused: boolean): void {
+    if (isPaused !== this.isPaused && !this.isStopped) {
+      this.isPaused = isPaused;
+      this.updateListeners();
+    }
   }
 
   /** Takes the records that an operation returned, without waiting for a listener to deliver them. */
@@ -130,10 +139,9 @@ export class ProjectSync {
       const key = `${address.projectId}/${address.collection}`;
       if (!this.isReadable(address)) {
         this.store.dispatch(removeCollection(address));
-      } else if (this.listeners.has(key)) {
+      } else if (!this.isPaused) {
         obsoleteKeys.delete(key);
-      } else {
-        this.listeners.set(key, this.watchCollection(address));
+        this.listeners.set(key, this.listeners.get(key) ?? this.watchCollection(address));
       }
     }
     for (const key of obsoleteKeys) {

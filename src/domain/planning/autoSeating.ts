@@ -5,6 +5,7 @@ import { buildSeat } from '../project/seatingRules';
 import {
   countFreeSeats,
   countPeople,
+  createTablePlan,
   getGroupKey,
   seatsGroupOf,
   type Party,
@@ -25,7 +26,7 @@ export function proposeSeating(
   parties: readonly Party[],
   tables: readonly TablePlan[],
 ): SeatingProposal {
-  const drafts = tables.map(plan => ({ ...plan, parties: [...plan.parties] }));
+  const drafts = tables.map(plan => createTablePlan(plan.table, [...plan.parties]));
   const [emptyTables, occupiedTables] = partition(drafts, plan => plan.seatedCount === 0);
   const partiesBySide = groupBy(parties, party => party.guest.side);
 
@@ -54,8 +55,8 @@ export function buildProposalEdits({ tables }: SeatingProposal): Mutation[][] {
 // Each `seat…` function below adds parties to tables and returns the parties that it could not seat.
 
 function seatSide(parties: Party[], pool: TablePool): Party[] {
-  const largestFirst = [...parties].sort((a, b) => b.headcount - a.headcount);
-  const remainders = Object.values(groupBy(largestFirst, getGroupKey))
+  const remainders = Object.values(groupBy(parties, getGroupKey))
+    .map(group => group.sort((a, b) => b.headcount - a.headcount))
     .map(group => seatAtTables(group, findGroupTables(group, pool)))
     .map(group => seatAtOwnTables(group, pool))
     .filter(remainder => remainder.length > 0)
@@ -141,7 +142,10 @@ function findGroupTables([member]: Party[], { sideTables }: TablePool): TablePla
 }
 
 function findEmptyTable(parties: Party[], { emptyTables }: TablePool): TablePlan | undefined {
-  return emptyTables.find(({ table }) => parties.some(party => party.headcount <= table.capacity));
+  const smallestParty = minBy(parties, party => party.headcount);
+  return (
+    smallestParty && emptyTables.find(({ table }) => smallestParty.headcount <= table.capacity)
+  );
 }
 
 function reserveTable(emptyTable: TablePlan, pool: TablePool): TablePlan {

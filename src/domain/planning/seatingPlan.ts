@@ -19,7 +19,7 @@ export function getSeatingPlan(
 ): SeatingPlan {
   const parties = guests.flatMap(guest => {
     const attendance = guest.attendance[ceremonyId];
-    return attendance && needsSeats(attendance) ? [{ ...attendance, id: guest.id, guest }] : [];
+    return attendance && needsSeats(attendance) ? [{ id: guest.id, guest, ...attendance }] : [];
   });
   const partiesByTableId = groupBy(parties, party => party.tableId ?? '');
   return {

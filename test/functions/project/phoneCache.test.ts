@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { chunk } from 'es-toolkit';
 import { createAccount } from '../../../dev/sample/accounts';
 import { addMember, createProject, sendMutations } from '../../../dev/sample/projects';
+import { MAX_MUTATIONS_PER_EDIT, MAX_MUTATIONS_PER_REQUEST } from '../../../src/domain/edits/edit';
 import { buildCreate } from '../../../src/domain/edits/mutations';
 import { SimulatedPhone } from './SimulatedPhone';
 
@@ -70,4 +72,15 @@ test('an edit that cannot be stored is rejected and not shown', async () => {
   ).rejects.toThrow('storageFailed');
 
   expect(phone.listEntities('tasks')).toEqual([]);
+});
+
+test('changes by other members arrive after a backlog of several requests', async () => {
+  const backlog = Array(MAX_MUTATIONS_PER_REQUEST + 1).fill(
+    buildCreate('tasks', { title: 'Đặt tráp' }),
+  );
+  await phone.session.editQueue.enqueueEdits(projectId, chunk(backlog, MAX_MUTATIONS_PER_EDIT));
+  await sendMutations(owner, projectId, [buildCreate('guests', { name: 'Hồ Gia Bảo' })]);
+  await phone.session.editQueue.sendPendingEdits();
+
+  expect(await syncAndReadStorage()).toContain('Hồ Gia Bảo');
 });
