@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { readSpreadsheet } from '../../functions/src/planning/readSpreadsheet';
 import { AppError } from '../../src/domain/errors';
-import { mapSheet } from '../../src/domain/planning/guestImport/columns';
+import { mapSheets } from '../../src/domain/planning/guestImport/columns';
 import { readGuestList } from '../../src/domain/planning/guestImport/readGuestList';
 import { getTranslator, translateError } from '../../src/i18n';
 import { describeRowLocation, describeRowProblems } from '../../src/i18n/planning/importProblems';
@@ -10,7 +10,7 @@ import { describeRowLocation, describeRowProblems } from '../../src/i18n/plannin
 async function previewGuests(filePath: string): Promise<void> {
   const t = getTranslator('en');
   const sheets = await readSpreadsheet(await readFile(filePath));
-  const rows = readGuestList(sheets.map(sheet => mapSheet(sheet, [])));
+  const rows = readGuestList(mapSheets(sheets, []));
 
   for (const row of rows) {
     describeRowProblems(row, t).forEach(problem =>

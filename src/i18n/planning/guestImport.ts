@@ -66,6 +66,10 @@ export const guestImport = {
 export const importSkipReason = {
   totalRow: { vi: 'Bỏ qua dòng tổng cộng.', en: 'Skipped as a total.' },
   titleRow: { vi: 'Bỏ qua dòng tiêu đề.', en: 'Skipped as a title.' },
+  noNameColumn: {
+    vi: 'Bỏ qua vì trang này chưa chọn cột họ tên.',
+    en: 'Skipped, because this sheet has no name column.',
+  },
   missingName: {
     vi: 'Không nhập được vì thiếu tên khách.',
     en: 'Not imported, because it has no name.',

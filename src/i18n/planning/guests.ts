@@ -41,7 +41,7 @@ export const guests = {
     vi: 'Thử tên khác hoặc bỏ bớt bộ lọc.',
     en: 'Try another name or fewer filters.',
   },
-  search: { vi: 'Tìm tên hoặc số điện thoại', en: 'Search name or phone' },
+  search: { vi: 'Tìm tên hoặc SĐT', en: 'Search name or phone' },
   filter: { vi: 'Lọc khách', en: 'Filter guests' },
   clearFilter: { vi: 'Bỏ lọc', en: 'Clear filters' },
   status: { vi: 'Tình trạng', en: 'Status' },

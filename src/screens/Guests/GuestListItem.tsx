@@ -25,6 +25,8 @@ export function GuestListItem({
 }: GuestListItemProps): ReactElement {
   const { t } = useTranslation();
   const attendance = getMainAttendance(guest, ceremonies);
+  // A non-breaking space keeps a table's number on the line of its name.
+  const tableLabel = tablesById[attendance?.tableId ?? '']?.label.replace(/ (?=\d+$)/, '\u00a0');
   // Once a listed guest has replied, it no longer matters when their invitation was sent.
   const showsInvitationStatus = guest.source === 'invitation' || attendance?.rsvp === 'none';
   const selectionProps = isSelected !== undefined && {
@@ -36,10 +38,7 @@ export function GuestListItem({
   return (
     <PartyRow
       guest={guest}
-      detail={joinDetails(
-        attendance?.tableId && tablesById[attendance.tableId]?.label,
-        showsInvitationStatus && describeInvitationStatus(guest, t),
-      )}
+      detail={joinDetails(tableLabel, showsInvitationStatus && describeInvitationStatus(guest, t))}
       wasUnseated={hasGuestStatus(guest, 'unseated', ceremonies)}
       trailing={<ReplyBadge attendance={attendance} />}
       onPress={onPress}

@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { readSpreadsheet } from '../../../functions/src/planning/readSpreadsheet';
 import { writeSpreadsheet } from '../../../functions/src/planning/writeSpreadsheet';
-import { mapSheet, setColumnTarget } from '../../../src/domain/planning/guestImport/columns';
+import { mapSheets, setColumnTarget } from '../../../src/domain/planning/guestImport/columns';
 import { parseDelimitedText } from '../../../src/domain/planning/guestImport/delimitedText';
 import { findDuplicates } from '../../../src/domain/planning/guestImport/duplicates';
 import { buildImportEdits } from '../../../src/domain/planning/guestImport/importEdits';
@@ -16,8 +16,7 @@ import expectedGuests from '../../cases/guest-lists/expected.json';
 import { createTestProject } from './testProject';
 
 const readCase = fileName => readFileSync(`test/cases/guest-lists/${fileName}`);
-const readRows = (sheets, ceremonies = []) =>
-  readGuestList(sheets.map(sheet => mapSheet(sheet, ceremonies)));
+const readRows = (sheets, ceremonies = []) => readGuestList(mapSheets(sheets, ceremonies));
 const getGuests = rows => rows.filter(row => !row.skipReason).map(row => row.guest);
 const parseRows = text => readRows(parseDelimitedText(text));
 const parseGuests = text => getGuests(parseRows(text));
@@ -94,11 +93,20 @@ test('an unknown column is kept in the note', () => {
 });
 
 test('a remapped column replaces the one that had its field', () => {
-  const sheet = mapSheet(parseDelimitedText('Tên,Số người,Thực đi\nBác Hùng,2,3')[0], []);
+  const [sheet] = mapSheets(parseDelimitedText('Tên,Số người,Thực đi\nBác Hùng,2,3'), []);
 
   expect(
     getGuests(readGuestList([setColumnTarget(sheet, 2, { field: 'headcount' })])),
   ).toMatchObject([{ headcount: 3, note: 'Số người: 2' }]);
+});
+
+test('a sheet of remarks beside a guest list is reported and not imported', () => {
+  const sheets = [
+    { name: 'Lưu ý', rows: [['Mẹ lập ngày 2/10']] },
+    { name: 'Khách', rows: [['Họ tên'], ['Bác Hùng']] },
+  ];
+
+  expect(readRows(sheets).map(row => row.skipReason)).toEqual(['noNameColumn', null]);
 });
 
 test('a row without a name is reported', () => {

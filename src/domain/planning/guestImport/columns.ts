@@ -75,8 +75,26 @@ export function parseHeaderField(header: string): ColumnField | undefined {
   return HEADER_PATTERNS.find(([, pattern]) => pattern.test(keywords))?.[0];
 }
 
+/** Beside a sheet with a header, a sheet of plain text holds remarks rather than guests, so it starts unmapped. */
+export function mapSheets(sheets: TextSheet[], ceremonies: readonly Ceremony[]): MappedSheet[] {
+  const mappedSheets = sheets.map(sheet => mapSheet(sheet, ceremonies));
+  const hasAnyHeader = mappedSheets.some(({ headerIndex }) => headerIndex >= 0);
+  return mappedSheets.map(sheet => {
+    const isPlainText =
+      sheet.headerIndex < 0 &&
+      !sheet.columns.some(({ field }) => field === 'phone' || field === 'side');
+    return hasAnyHeader && isPlainText
+      ? { ...sheet, columns: sheet.columns.map(({ header }) => ({ header, field: 'ignored' })) }
+      : sheet;
+  });
+}
+
+export function hasNameColumn(columns: SheetColumn[]): boolean {
+  return columns.some(({ field }) => field === 'name');
+}
+
 /** Finds the header row and the meaning of each column. Without a header, the cells' content decides. */
-export function mapSheet(sheet: TextSheet, ceremonies: readonly Ceremony[]): MappedSheet {
+function mapSheet(sheet: TextSheet, ceremonies: readonly Ceremony[]): MappedSheet {
   const headerIndex = findHeaderIndex(sheet.rows.slice(0, SAMPLE_ROW_COUNT));
   const headers = sheet.rows[headerIndex] ?? [];
   const dataRows = sheet.rows.slice(headerIndex + 1);

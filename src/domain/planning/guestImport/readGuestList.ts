@@ -2,10 +2,11 @@ import { compact, isEqual } from 'es-toolkit';
 import { LIMITS } from '../../limits';
 import type { Side } from '../../project/project';
 import { parseSide, parseTitleSide } from './cells';
-import type { MappedSheet, SheetColumn } from './columns';
+import { hasNameColumn, type MappedSheet, type SheetColumn } from './columns';
 import { readRow, type ImportedGuest, type RowContent } from './readRow';
 
-export type SkipReason = 'totalRow' | 'titleRow' | 'missingName' | 'nameTooLong' | 'noteTooLong';
+export type SkipReason =
+  'totalRow' | 'titleRow' | 'noNameColumn' | 'missingName' | 'nameTooLong' | 'noteTooLong';
 
 export type ImportRow = RowContent & {
   id: string;
@@ -55,7 +56,7 @@ function readSheet(
         sheetName: name,
         rowNumber: rowIndex + 1,
         text: compact(cells).join(' · '),
-        skipReason: getSkipReason(content.guest, cells),
+        skipReason: hasNameColumn(columns) ? getSkipReason(content.guest, cells) : 'noNameColumn',
       });
     }
   }

@@ -2,7 +2,8 @@ import { xor } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useSession } from '../../../context/SessionContext';
 import {
-  mapSheet,
+  hasNameColumn,
+  mapSheets,
   setColumnTarget,
   type ColumnTarget,
   type MappedSheet,
@@ -44,7 +45,7 @@ export function useImportPreview(projectId: string, textSheets: TextSheet[]): Im
   const guests = useEntities(projectId, 'guests');
   const ceremonies = useCeremonies(projectId);
   const guestCeremonyIds = useGuestCeremonies(projectId).map(({ id }) => id);
-  const [sheets, setSheets] = useState(() => textSheets.map(sheet => mapSheet(sheet, ceremonies)));
+  const [sheets, setSheets] = useState(() => mapSheets(textSheets, ceremonies));
   const [ceremonyIds, setCeremonyIds] = useState(
     guestCeremonyIds.length === 1 ? guestCeremonyIds : [],
   );
@@ -55,6 +56,7 @@ export function useImportPreview(projectId: string, textSheets: TextSheet[]): Im
   const duplicates = useMemo(() => findDuplicates(rows, guests), [rows, guests]);
   const isRowSelected = ({ id, skipReason }: ImportRow): boolean =>
     !skipReason && (selectionOverrides[id] ?? !duplicates.get(id)?.isExact);
+  const guestSheets = sheets.filter(({ columns }) => hasNameColumn(columns));
   const selectedGuests = rows.filter(isRowSelected).map(row => row.guest);
 
   return {
@@ -64,12 +66,12 @@ export function useImportPreview(projectId: string, textSheets: TextSheet[]): Im
     selectedCount: selectedGuests.length,
     ceremonies,
     unmappedCeremonies: ceremonies.filter(({ id }) =>
-      sheets.some(({ columns }) => columns.every(column => column.ceremonyId !== id)),
+      guestSheets.some(({ columns }) => columns.every(column => column.ceremonyId !== id)),
     ),
     ceremonyIds,
     needsCeremony:
       ceremonyIds.length === 0 &&
-      sheets.some(({ columns }) => columns.every(column => !column.ceremonyId)),
+      guestSheets.some(({ columns }) => columns.every(column => !column.ceremonyId)),
     defaultSide,
     isRowSelected,
     toggleRow: row =>
