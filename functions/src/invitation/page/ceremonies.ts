@@ -69,7 +69,7 @@ function renderCeremony(
         <b>${time}</b>
       </p>
     </div>
-    <p><b class="venue">${venueName}</b> <small>${venueAddress}</small></p>
+    ${(venueName || venueAddress) && html`<p><b class="venue">${venueName}</b> <small>${venueAddress}</small></p>`}
     ${tableLabel && html`<p class="notice">${t('card.table')}: <b>${tableLabel}</b></p>`}
     <div class="actions">
       ${renderVenueActions(page, ceremony)}

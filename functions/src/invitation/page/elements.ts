@@ -15,6 +15,8 @@ export type PageContext = Visit & {
   now: number;
   siteUrl: string;
   isAppleDevice: boolean;
+  /** The browser has not been here before, so it has nothing cached. */
+  isFirstVisit: boolean;
   /** A path below this link that keeps the language and the app's device id. */
   getPath(subpath?: string, query?: Record<string, string>): string;
 };

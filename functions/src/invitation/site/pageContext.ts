@@ -29,10 +29,8 @@ export function getLanguage({ req }: SiteRequest): Language {
 export const loadPageContext = createMiddleware<SiteEnvironment>(async (http, next) => {
   const { req, env: context } = http;
   const appDeviceId = req.query('device');
-  const deviceId =
-    appDeviceId ||
-    getCookie(http, DEVICE_COOKIE) ||
-    String((await req.parseBody()).deviceId || createId());
+  const knownDeviceId = appDeviceId || getCookie(http, DEVICE_COOKIE);
+  const deviceId = knownDeviceId || String((await req.parseBody()).deviceId || createId());
   const visit = await loadVisit(context, req.param('token') ?? '', deviceId);
   if (visit.isPreview && req.method === 'POST') {
     throw new AppError('forbidden');
@@ -60,6 +58,7 @@ export const loadPageContext = createMiddleware<SiteEnvironment>(async (http, ne
     t: getTranslator(language),
     now: context.now,
     siteUrl: context.siteUrl,
+    isFirstVisit: !knownDeviceId,
     isAppleDevice: /iPhone|iPad|Macintosh/.test(req.header('user-agent') ?? ''),
     getPath(subpath = '', query = {}) {
       const search = new URLSearchParams({ ...keptQuery, ...query }).toString();
