@@ -1,3 +1,4 @@
+import { appUrl } from '../../dev/environment';
 import { addDays, toVietnamDate } from '../../src/domain/dates';
 import {
   addGuestAtFullTable,
@@ -113,10 +114,10 @@ test('a full table takes a "no", which frees the seats', async ({ openBrowser })
 });
 
 test('inside the app, the phone’s device id finds the earlier reply without a cookie', async ({
-  openApp,
+  openBrowser,
 }) => {
   const wedding = await createPublishedWedding();
-  const page = await openApp(wedding.owner, new URL(wedding.url).pathname);
+  const page = await openLink(openBrowser, `${appUrl}${new URL(wedding.url).pathname}`);
   const invitation = page.frameLocator('iframe');
   await sendReply(invitation, { name: 'Lê Văn An' });
 

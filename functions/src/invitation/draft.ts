@@ -61,11 +61,11 @@ export const saveDraft: Handler<'invitation.saveDraft'> = async (
   });
 
   if (!isEqual(getGiftDetails(before.draft), getGiftDetails(after.draft))) {
-    // No `actorId`: the editor is told too, in case someone else is using their account.
     await sendNotification(context, {
       recipientIds: getCoupleIds(project.members),
       kind: 'bankDetailsChanged',
       link: `/projects/${projectId}/invitation/edit/gift`,
+      actorId: context.user.id,
       actorName: context.user.displayName,
     });
   }
