@@ -12,6 +12,12 @@ export const timestampSchema = z.number().int();
 export const vndSchema = z.number().int().min(0).max(LIMITS.amountVnd);
 export const languageSchema = z.enum(['vi', 'en']);
 export const emptySchema = z.object({});
+/** A file that an operation builds, as `Device.shareFile` takes it. */
+export const fileSchema = z.object({
+  fileName: z.string(),
+  mimeType: z.string(),
+  base64: z.string(),
+});
 
 export type Language = z.infer<typeof languageSchema>;
 

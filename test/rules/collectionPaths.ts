@@ -34,7 +34,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'posts',
   'projects/p/cachedCounts',
   'projects/p/editReceipts',
-  'projects/p/paymentReminders',
+  'projects/p/reminders',
   'projects/p/replyDevices',
   'projects/p/sendReceipts',
   'pushTokens',
@@ -43,5 +43,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'reports',
   'sendQuotas',
   'socialGraphs',
+  'spaceInvitations',
+  'spaces/s/reminders',
   'usernames',
 ];

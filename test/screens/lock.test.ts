@@ -27,10 +27,31 @@ const MESSAGE = {
   sentAt: 0,
 };
 
+const SPACE = {
+  id: 'space',
+  memberIds: ['quan', 'chau'],
+  memberNames: { quan: 'Quân', chau: 'Châu' },
+  startDate: null,
+};
+const ENTRY = {
+  id: 'e',
+  kind: 'memory',
+  title: SECRET_TEXT,
+  authorId: 'chau',
+  isDone: false,
+  media: [],
+  createdAt: 0,
+};
+
 function createLockedApi() {
   return createFakeApi({
     settings: { isLockEnabled: true },
-    documents: { conversations: [MATCH_CHAT], 'conversations/match/messages': [MESSAGE] },
+    documents: {
+      spaces: [SPACE],
+      'spaces/space/entries': [ENTRY],
+      conversations: [MATCH_CHAT],
+      'conversations/match/messages': [MESSAGE],
+    },
   });
 }
 
@@ -42,11 +63,28 @@ test.each([
   ['cancelled', /Nội dung đang khóa/],
   ['failed', /Chưa xác minh được/],
   ['noPasscode', /chưa có khóa màn hình/],
-])('a match chat stays locked after the result %s', async (result, expectedText) => {
-  await renderApp('/chats/match', createLockedApi(), { requestUnlock: async () => result });
+])(
+  'acceptance 11: the couple space stays locked after the result %s',
+  async (result, expectedText) => {
+    await renderApp('/space', createLockedApi(), { requestUnlock: async () => result });
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(queryProtectedText()).toEqual([]);
+  },
+);
+
+test('acceptance 11: the couple space renders only after the prompt has passed', async () => {
+  let finishPrompt;
+  const requestUnlock = () =>
+    new Promise(resolve => {
+      finishPrompt = resolve;
+    });
+  await renderApp('/space', createLockedApi(), { requestUnlock });
   expect(queryProtectedText()).toEqual([]);
+
+  await act(async () => finishPrompt('passed'));
+
+  expect(await screen.findByText(SECRET_TEXT)).toBeOnTheScreen();
 });
 
 test('a match chat that a notification opens is locked', async () => {

@@ -7,7 +7,7 @@ import type { Handler } from '../core/serverArea';
 import { deleteMedia } from '../media/deletion';
 import { mediaRecordSchema } from '../media/mediaRecord';
 import { moderationArea } from '../moderation';
-import { deleteDocumentTree } from './documentTree';
+import { deleteDocumentTree } from '../media/documentTree';
 import { removeUserFromProjects } from './userProjects';
 
 export const deleteOwnAccount: Handler<'account.delete'> = async context => {

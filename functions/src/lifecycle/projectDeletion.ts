@@ -3,7 +3,7 @@ import { areaHooks } from '../areas';
 import type { ServerContext } from '../core/context';
 import type { Handler } from '../core/serverArea';
 import { getProject } from '../project/access';
-import { deleteDocumentTree } from './documentTree';
+import { deleteDocumentTree } from '../media/documentTree';
 
 export const deleteOwnProject: Handler<'project.delete'> = async (context, { projectId }) => {
   const project = await getProject(context, projectId);

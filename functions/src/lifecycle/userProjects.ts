@@ -1,16 +1,12 @@
 import { mapValues, omit } from 'es-toolkit';
 import { getProjectOutcome } from '../../../src/domain/lifecycle/projectOutcome';
-import {
-  COLLECTIONS,
-  SUBCOLLECTION_NAMES,
-  type Project,
-} from '../../../src/domain/project/collections';
+import { SUBCOLLECTION_NAMES, type Project } from '../../../src/domain/project/collections';
 import { isCouple } from '../../../src/domain/project/permissions';
 import type { Member } from '../../../src/domain/project/project';
 import type { ServerContext } from '../core/context';
-import { parseDocuments } from '../core/documents';
 import { listEntities } from '../project/access';
 import { changeProject } from '../project/changeProject';
+import { listUserProjects } from '../project/listUserProjects';
 import { deleteProject } from './projectDeletion';
 
 /** A couple gets their whole project; another member gets only their membership. */
@@ -58,13 +54,6 @@ export async function removeUserFromProjects(
       );
     }
   }
-}
-
-async function listUserProjects({ db }: ServerContext, userId: string): Promise<Project[]> {
-  return parseDocuments(
-    await db.collection('projects').where('memberIds', 'array-contains', userId).get(),
-    COLLECTIONS.projects.entity,
-  );
 }
 
 function removeUser(project: Project, userId: string): Project {

@@ -1,10 +1,11 @@
 import { toVietnamDate } from '../../../src/domain/dates';
 import { getBudgetLink, isReminderTime } from '../../../src/domain/notifications/paymentReminders';
-import { COLLECTIONS, type Payment } from '../../../src/domain/project/collections';
+import { COLLECTIONS } from '../../../src/domain/project/collections';
 import { canRead } from '../../../src/domain/project/permissions';
 import type { ServerContext } from '../core/context';
 import { requireDocument } from '../core/documents';
 import { getProject } from '../project/access';
+import { claimReminder } from './claimReminder';
 import { sendNotification } from './sendNotification';
 
 /** Reminds the members who may see money of each overdue payment, once per due date. */
@@ -20,7 +21,7 @@ export async function sendOverdueReminders(context: ServerContext): Promise<void
   for (const snapshot of overdue.docs) {
     const [, projectId = ''] = snapshot.ref.path.split('/');
     const payment = requireDocument(snapshot, COLLECTIONS.payments.entity);
-    if (await claimReminder(context, projectId, payment)) {
+    if (await claimReminder(context, `projects/${projectId}`, `${payment.id}_${payment.dueDate}`)) {
       const members = (await getProject(context, projectId))?.members ?? {};
       const recipientIds = Object.keys(members).filter(userId => canRead(members[userId], 'money'));
       await sendNotification(context, {
@@ -31,22 +32,4 @@ export async function sendOverdueReminders(context: ServerContext): Promise<void
       });
     }
   }
-}
-
-/** Resolves to true for exactly one caller, also when two runs of the job overlap. */
-function claimReminder(
-  { db, now }: ServerContext,
-  projectId: string,
-  payment: Payment,
-): Promise<boolean> {
-  const reference = db.doc(
-    `projects/${projectId}/paymentReminders/${payment.id}_${payment.dueDate}`,
-  );
-  return db.runTransaction(async transaction => {
-    const isFirst = !(await transaction.get(reference)).exists;
-    if (isFirst) {
-      transaction.create(reference, { sentAt: now });
-    }
-    return isFirst;
-  });
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MINUTE_MS } from '../dates';
 import type { OperationGroup } from '../operationDefinition';
 import { projectIdInputSchema } from '../project/operations';
-import { emptySchema } from '../schemas';
+import { emptySchema, fileSchema } from '../schemas';
 
 export type LifecycleErrorCode = 'recentSignInNeeded';
 
@@ -14,7 +14,7 @@ export const lifecycleOperations = {
   'project.delete': { input: projectIdInputSchema, output: z.void(), timeoutMs },
   'account.exportData': {
     input: emptySchema,
-    output: z.object({ fileName: z.string(), mimeType: z.string(), base64: z.string() }),
+    output: fileSchema,
     timeoutMs,
   },
   'account.delete': { input: emptySchema, output: z.void(), timeoutMs },

@@ -1,7 +1,6 @@
 import type { FunctionComponent, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadableView } from '../../components/LoadableView';
-import { Screen } from '../../components/Screen';
+import { LoadableScreen } from '../../components/LoadableScreen';
 import type { AlbumView } from '../../domain/media/album';
 import { LockGate } from '../../features/lock/LockGate';
 import { useOperationQuery } from '../../store/useOperationQuery';
@@ -16,17 +15,14 @@ export function createAlbumScreen(
   return function AlbumRoute({ route }: AlbumRouteProps): ReactElement {
     const { t } = useTranslation();
     const result = useOperationQuery('album.get', route.params);
-    if (!result.data) {
-      return (
-        <Screen title={t('albums.title')}>
-          <LoadableView loadable={result}>{() => null}</LoadableView>
-        </Screen>
-      );
-    }
     return (
-      <LockGate title={t('albums.title')} isProtected={result.data.ownerType === 'couple'}>
-        <Content album={result.data} />
-      </LockGate>
+      <LoadableScreen title={t('albums.title')} loadable={result}>
+        {album => (
+          <LockGate title={t('albums.title')} isProtected={album.ownerType === 'couple'}>
+            <Content album={album} />
+          </LockGate>
+        )}
+      </LoadableScreen>
     );
   };
 }

@@ -8,8 +8,7 @@ import { FormPeopleField } from '../../components/form/PeopleField';
 import { FormSelectField } from '../../components/form/SelectField';
 import { FormTextField } from '../../components/form/TextField';
 import { useZodForm } from '../../components/form/useZodForm';
-import { LoadableView } from '../../components/LoadableView';
-import { Screen } from '../../components/Screen';
+import { LoadableScreen } from '../../components/LoadableScreen';
 import { datingAudienceSchema } from '../../domain/account/user';
 import {
   DATING_LIMITS,
@@ -23,13 +22,11 @@ import { useOperationQuery } from '../../store/useOperationQuery';
 
 export function DatingProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const profile = useOperationQuery('dating.getOwnProfile', {});
-  return profile.data ? (
-    <DatingProfileForm profile={profile.data} />
-  ) : (
-    <Screen title={t('dating.profile')}>
-      <LoadableView loadable={profile}>{() => null}</LoadableView>
-    </Screen>
+  const result = useOperationQuery('dating.getOwnProfile', {});
+  return (
+    <LoadableScreen title={t('dating.profile')} loadable={result}>
+      {profile => <DatingProfileForm profile={profile} />}
+    </LoadableScreen>
   );
 }
 

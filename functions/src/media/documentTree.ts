@@ -1,5 +1,5 @@
 import type { ServerContext } from '../core/context';
-import { deleteMediaUnder } from '../media/attachments';
+import { deleteMediaUnder } from './attachments';
 
 /** Deletes the media and subcollections of `path` and then the document, which marks unfinished work. */
 export async function deleteDocumentTree(context: ServerContext, path: string): Promise<void> {
