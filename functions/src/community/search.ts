@@ -18,11 +18,7 @@ export async function searchDocuments<Data>(
   schema: z.ZodType<Data>,
 ): Promise<Data[]> {
   const words = uniq(toSearchWords(text));
-  let query = await findSmallestQuery(
-    words
-      .slice(-MAX_COMPARED_WORDS)
-      .map(word => collection.where('searchPrefixes', 'array-contains', word)),
-  );
+  let query = await queryRarestWord(collection, text);
   const matches: Data[] = [];
   let scannedCount = 0;
 
@@ -42,7 +38,11 @@ export async function searchDocuments<Data>(
   return matches;
 }
 
-async function findSmallestQuery(queries: Query[]): Promise<Query | undefined> {
+/** Narrows `collection` to the word of `text` with the fewest matches. Undefined when `text` has no words. */
+export async function queryRarestWord(collection: Query, text: string): Promise<Query | undefined> {
+  const queries = uniq(toSearchWords(text))
+    .slice(-MAX_COMPARED_WORDS)
+    .map(word => collection.where('searchPrefixes', 'array-contains', word));
   if (queries.length <= 1) {
     return queries[0];
   }

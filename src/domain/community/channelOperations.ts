@@ -25,7 +25,10 @@ const pageIdSchema = z.object({ pageId: idSchema });
 const pageInputSchema = pageFieldsSchema.extend({ pageId: idSchema, coverId: coverIdSchema });
 
 const groupChange = { output: z.void(), invalidates: ['group', 'feed', 'post', 'saved'] };
-const pageChange = { output: z.void(), invalidates: ['page', 'feed', 'post', 'saved'] };
+const pageChange = {
+  output: z.void(),
+  invalidates: ['page', 'feed', 'post', 'saved', 'vendor', 'package', 'quote'],
+};
 
 export const channelOperations = {
   /** Largest first. */

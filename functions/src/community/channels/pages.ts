@@ -10,6 +10,9 @@ import { getUsers, toUserSummary } from '../../account/users';
 import type { ServerContext } from '../../core/context';
 import { requireDocument } from '../../core/documents';
 import type { Handler } from '../../core/serverArea';
+import { deleteVendorData } from '../../marketplace/hooks';
+import { refreshListing } from '../../marketplace/listing';
+import { prepareChatRevocation } from '../../marketplace/quoteChats';
 import { getMediaView } from '../../media/views';
 import { notifyUsers } from '../notifyUsers';
 import { addEdge, getSocialGraph, removeAllEdges, removeEdge } from '../socialGraph';
@@ -48,15 +51,17 @@ export const getPage: Handler<'page.get'> = withViewer(async (context, { pageId 
 );
 
 export const savePage: Handler<'page.save'> = withViewer(
-  (context, { pageId, coverId, ...fields }) =>
-    saveChannel(context, PAGES, {
+  async (context, { pageId, coverId, ...fields }) => {
+    await saveChannel(context, PAGES, {
       channelId: pageId,
       fields,
       coverId,
       initialSize: 0,
       linkOwner: (transaction, graph) =>
         addEdge(context, transaction, graph, 'managedPageIds', pageId),
-    }),
+    });
+    await refreshListing(context, pageId);
+  },
 );
 
 export const deletePage: Handler<'page.delete'> = withViewer(async (context, { pageId }) => {
@@ -65,6 +70,7 @@ export const deletePage: Handler<'page.delete'> = withViewer(async (context, { p
 });
 
 export async function deletePageData(context: ServerContext, pageId: string): Promise<void> {
+  await deleteVendorData(context, pageId);
   await removeAllEdges(context, 'followedPageIds', pageId);
   await removeAllEdges(context, 'managedPageIds', pageId);
   await deleteChannelData(context, PAGES, pageId);
@@ -120,11 +126,17 @@ export const setPageAdmin: Handler<'page.setAdmin'> = withViewer(
     const wasAdmin = await db.runTransaction(async transaction => {
       const page = requireDocument(await transaction.get(reference), pageSchema);
       const graph = await getSocialGraph(context, userId, transaction);
+      const revokeQuoteChats = await prepareChatRevocation(context, transaction, {
+        userIds: isAdmin ? [] : [userId],
+        field: 'pageId',
+        id: pageId,
+      });
       const changeEdge = isAdmin ? addEdge : removeEdge;
       transaction.update(reference, {
         adminIds: changeAdminIds(page, viewer.id, { userId, isAdmin }),
       });
       changeEdge(context, transaction, graph, 'managedPageIds', pageId);
+      revokeQuoteChats();
       return page.adminIds.includes(userId);
     });
     if (isAdmin && !wasAdmin) {

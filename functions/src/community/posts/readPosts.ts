@@ -3,13 +3,13 @@ import type { Query } from 'firebase-admin/firestore';
 import { audienceSchema } from '../../../../src/domain/account/user';
 import { audienceKeys, getAudienceKey, postSchema } from '../../../../src/domain/community/post';
 import { AppError } from '../../../../src/domain/errors';
-import { markerSchema } from '../../../../src/domain/markers';
 import { getDocumentsById } from '../../core/documents';
 import type { Handler } from '../../core/serverArea';
 import { PAGES, requireChannel, requireReadableGroup } from '../channels/channelAccess';
 import { omitMarked } from '../markers';
 import { NEWEST_FIRST, readQueryPage } from '../paging';
 import { requireProfile } from '../profiles';
+import { createSavedListHandler } from '../savedItems';
 import { isVisibleTo, withViewer, type ViewerContext } from '../viewer';
 import { requireVisiblePost } from './postAccess';
 import { createPostMapper, getPostTarget, toVisiblePostViews } from './postViews';
@@ -41,20 +41,12 @@ export const listPosts: Handler<'post.list'> = withViewer(
   },
 );
 
-export const listSavedPosts: Handler<'saved.listPosts'> = withViewer((context, { cursor }) =>
-  readQueryPage({
-    query: context.db
-      .collection(`users/${context.user.id}/saved`)
-      .where('targetType', '==', 'post'),
-    order: NEWEST_FIRST,
-    cursor,
-    schema: markerSchema,
-    async toItems(markers) {
-      const postIds = markers.map(marker => marker.targetId);
-      const posts = await getDocumentsById(context.db, 'posts', postIds, postSchema);
-      return toVisiblePostViews(context, compact(postIds.map(id => posts.get(id))));
-    },
-  }),
+export const listSavedPosts: Handler<'saved.listPosts'> = createSavedListHandler(
+  'post',
+  async (context, postIds) => {
+    const posts = await getDocumentsById(context.db, 'posts', postIds, postSchema);
+    return toVisiblePostViews(context, compact(postIds.map(id => posts.get(id))));
+  },
 );
 
 async function createProfileQuery(context: ViewerContext, userId: string): Promise<Query> {

@@ -1,0 +1,16 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+const initialState: { packageIds: string[] } = { packageIds: [] };
+
+/** The marketplace packages that the user has selected for comparison. */
+export const comparisonSlice = createSlice({
+  name: 'comparison',
+  initialState,
+  reducers: {
+    setComparedIds(state, { payload }: PayloadAction<string[]>) {
+      state.packageIds = payload;
+    },
+  },
+});
+
+export const { setComparedIds } = comparisonSlice.actions;
