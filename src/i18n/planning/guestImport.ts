@@ -13,7 +13,7 @@ export const guestImport = {
   },
   pastePlaceholder: {
     vi: 'Bác Hùng 0912 345 678\nCô Ba, chú Tư',
-    en: 'Bác Hùng 0912 345 678\nCô Ba, chú Tư',
+    en: 'Uncle Minh 0912 345 678\nAunt Lan and family',
   },
   preview: { vi: 'Xem trước', en: 'Preview' },
   changeSource: { vi: 'Chọn danh sách khác', en: 'Choose another list' },

@@ -39,6 +39,7 @@ test.each([
   ['a separator line', text => `sep=,\n${text}`],
   ['a code fence', text => `\`\`\`csv\n${text}\`\`\``],
   ['a line of punctuation', text => `${text}=======`],
+  ['a total that also sums the phones', text => `${text}Total,2840000007,,13`],
   ['no header', text => text.slice(text.indexOf('\n') + 1)],
   ['a repeated header', text => text + text.slice(0, text.indexOf('\n'))],
   ['non-breaking spaces', text => text.replaceAll(' ', '\u00a0')],
@@ -84,6 +85,13 @@ test('an unreadable value is reported and kept in the note', () => {
       ],
     },
   ]);
+});
+
+test.each([
+  ['9.12000001E+08', '+84912000001'],
+  ['9.120001E+08', null],
+])('the phone %s reads as %s', (text, phone) => {
+  expect(parseGuests(`Tên,SĐT\nBác Hùng,${text}`)).toMatchObject([{ phone }]);
 });
 
 test('an unknown column is kept in the note', () => {

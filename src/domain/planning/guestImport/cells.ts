@@ -65,9 +65,13 @@ export function parseHeadcount(text: string): number | null {
   return headcountSchema.safeParse(Number(digits)).data ?? null;
 }
 
-/** A spreadsheet may have stored the number as a decimal. An exponent means that digits were lost. */
+/** A spreadsheet may have written the number as a decimal, or with an exponent that can hide lost digits. */
 export function parsePhone(text: string): string | null {
-  return /\de[+-]?\d/i.test(text) ? null : toE164(text.replace(/^(\d{9,})[.,]00?$/, '$1'));
+  const [, integer, fraction = '', exponent] = /^(\d)(?:[.,](\d+))?e\+?(\d+)$/i.exec(text) ?? [];
+  if (exponent) {
+    return fraction.length === Number(exponent) ? toE164(integer + fraction) : null;
+  }
+  return toE164(text.replace(/^(\d{9,})[.,]00?$/, '$1'));
 }
 
 export function parseEmail(text: string): string | null {

@@ -83,7 +83,7 @@ function parseSectionSide(cells: string[]): Side | null {
 
 function getSkipReason({ name, note, phone }: ImportedGuest, cells: string[]): SkipReason | null {
   const labels = [name, compact(cells)[0] ?? ''];
-  if (!phone && labels.some(label => TOTAL_PATTERN.test(label))) {
+  if (labels.some(label => TOTAL_PATTERN.test(label))) {
     return 'totalRow';
   }
   if (!phone && labels.some(label => TITLE_PATTERN.test(label))) {
