@@ -4,7 +4,6 @@ import {
   fillField,
   getButton,
   getSheet,
-  getText,
   pressButton,
   test,
 } from '../fixtures';
