@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState, LoadingState } from '../../components/LoadableView';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SpaceLinkCard } from '../../features/couple/SpaceLinkCard';
 import { SyncBanner } from '../../features/project/SyncBanner';
 import { TabScreen } from '../../features/tabs/TabScreen';
 import { useAppSelector } from '../../store/hooks';
@@ -22,6 +23,7 @@ export function ProjectsScreen(): ReactElement {
         <SyncBanner />
         <ReceivedInvitations />
         <ProjectList />
+        <SpaceLinkCard />
       </ScrollContent>
     </TabScreen>
   );
