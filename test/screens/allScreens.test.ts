@@ -28,7 +28,8 @@ beforeAll(async () => {
     env: { ...process.env, HAIHO_PROJECT_ID: `demo-${createId().toLowerCase()}` },
   });
   backend.on('message', response => {
-    pendingRequests.get(response.requestId)(response);
+    // Parsed again, so that the objects belong to this test's realm.
+    pendingRequests.get(response.requestId)(JSON.parse(JSON.stringify(response)));
     pendingRequests.delete(response.requestId);
   });
   sampleScreens = (await callBackend('seedSampleData')).screens;

@@ -13,6 +13,12 @@ jest.mock(
 );
 jest.mock('react-native-date-picker', () => 'DatePicker');
 
+// These follow real time, but a library's pending timer cannot outlive its test file.
+jest.useFakeTimers({ advanceTimers: 5, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] });
+
+// Libraries use deprecated React Native APIs, each of which logs a long stack.
+jest.spyOn(console, 'warn').mockImplementation();
+
 // Listeners and library timers update state outside `act`, as they do in the app. Any other error fails the test.
 beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation().mockClear();
