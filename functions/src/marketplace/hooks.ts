@@ -1,13 +1,15 @@
 import { pick } from 'es-toolkit';
-import { OPEN_STATES, quoteSchema } from '../../../src/domain/marketplace/quote';
+import { OPEN_STATES, quoteSchema, type Quote } from '../../../src/domain/marketplace/quote';
 import { packageSchema } from '../../../src/domain/marketplace/servicePackage';
 import { deleteConversation } from '../chat/conversations';
 import { deleteMarkers } from '../community/markers';
 import { getSocialGraph } from '../community/socialGraph';
 import type { ServerContext } from '../core/context';
 import { deleteDocuments, parseDocuments, updateDocuments } from '../core/documents';
+import { getProject } from '../project/access';
 import { queryPackages } from './listing';
 import { prepareChatRevocation } from './quoteChats';
+import { notifyCouple } from './quoteNotifications';
 import { queryQuotes, toConversationId, writeQuote } from './quoteRecords';
 
 export async function exportUserData(
@@ -45,21 +47,10 @@ export async function deleteProjectData(context: ServerContext, projectId: strin
 
 /** Deletes a Page's packages and declines its open quotes. Couples keep their quotes and chats. */
 export async function deleteVendorData(context: ServerContext, pageId: string): Promise<void> {
-  await context.db.runTransaction(async transaction => {
-    const page = await transaction.get(context.db.doc(`pages/${pageId}`));
-    const openQuotes = await transaction.get(
-      queryQuotes(context, 'pageId', pageId).where('state', 'in', OPEN_STATES),
-    );
-    const revokeChats = await prepareChatRevocation(context, transaction, {
-      userIds: page.get('adminIds') ?? [],
-      field: 'pageId',
-      id: pageId,
-    });
-    revokeChats();
-    for (const quote of parseDocuments(openQuotes, quoteSchema)) {
-      writeQuote(context, transaction, { ...quote, state: 'declined', declinedBy: 'vendor' });
-    }
-  });
+  for (const quote of await closeVendorQuotes(context, pageId)) {
+    const project = await getProject(context, quote.projectId);
+    await notifyCouple(context, { quote, project }, 'quoteDeclined');
+  }
 
   const packages = queryPackages(context, pageId);
   const { docs } = await packages.select().get();
@@ -69,4 +60,24 @@ export async function deleteVendorData(context: ServerContext, pageId: string): 
     docs.map(({ id }) => id),
   );
   await deleteDocuments(packages);
+}
+
+/** Removes the Page's admins from its chats, and resolves to the quotes that it declined. */
+function closeVendorQuotes(context: ServerContext, pageId: string): Promise<Quote[]> {
+  return context.db.runTransaction(async transaction => {
+    const page = await transaction.get(context.db.doc(`pages/${pageId}`));
+    const query = queryQuotes(context, 'pageId', pageId).where('state', 'in', OPEN_STATES);
+    const openQuotes = parseDocuments(await transaction.get(query), quoteSchema);
+    const revokeChats = await prepareChatRevocation(context, transaction, {
+      userIds: page.get('adminIds') ?? [],
+      field: 'pageId',
+      id: pageId,
+    });
+
+    revokeChats();
+    for (const quote of openQuotes) {
+      writeQuote(context, transaction, { ...quote, state: 'declined', declinedBy: 'vendor' });
+    }
+    return openQuotes;
+  });
 }

@@ -6,20 +6,15 @@ import {
   getBudgetItemId,
 } from '../../../src/domain/marketplace/acceptance';
 import { assertCanApplyAction } from '../../../src/domain/marketplace/quote';
-import type { NotificationKind } from '../../../src/domain/notifications/notification';
-import { canRead } from '../../../src/domain/project/permissions';
 import { getTranslator } from '../../../src/i18n';
-import { getUser } from '../account/users';
 import { PAGES, requireChannel } from '../community/channels/channelAccess';
 import { withViewer } from '../community/viewer';
-import { listBlockedIds } from '../community/relations';
-import type { OperationContext } from '../core/context';
 import type { Handler } from '../core/serverArea';
-import { sendNotification } from '../notifications/sendNotification';
 import { changeProject, createServerStamp } from '../project/changeProject';
-import { requireEditableQuote, type QuoteAccess } from './quoteAccess';
+import { requireEditableQuote } from './quoteAccess';
 import { addChatMember } from './quoteChats';
-import { getQuoteLink, writeQuote } from './quoteRecords';
+import { notifyCouple, notifyVendor } from './quoteNotifications';
+import { writeQuote } from './quoteRecords';
 
 // Each transaction resolves to null for a retry, which changes nothing and notifies nobody.
 
@@ -95,34 +90,3 @@ export const declineQuote: Handler<'quote.decline'> = withViewer(async (context,
     await notifyOtherParty(context, change, 'quoteDeclined');
   }
 });
-
-/** Names the Page, not the admin who acted. */
-function notifyCouple(
-  context: OperationContext,
-  { quote, project }: QuoteAccess,
-  kind: NotificationKind,
-): Promise<void> {
-  return sendNotification(context, {
-    recipientIds: project?.memberIds.filter(id => canRead(project.members[id], 'money')) ?? [],
-    kind,
-    link: getQuoteLink(quote.id),
-    actorName: quote.vendorName,
-  });
-}
-
-/** Names the requester, whom the vendor knows, not the project member who acted. */
-async function notifyVendor(
-  context: OperationContext,
-  { quote, page }: QuoteAccess,
-  kind: NotificationKind,
-): Promise<void> {
-  const requester = quote.requesterId ? await getUser(context, quote.requesterId) : null;
-  const blockedIds = requester ? await listBlockedIds(context, requester.id) : [];
-  await sendNotification(context, {
-    recipientIds: page?.adminIds.filter(id => !blockedIds.includes(id)) ?? [],
-    kind,
-    link: getQuoteLink(quote.id),
-    actorId: requester?.id,
-    actorName: requester?.displayName ?? getTranslator('vi')('quote.customer'),
-  });
-}

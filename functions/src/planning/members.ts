@@ -6,8 +6,10 @@ import type { ChangedRecord } from '../../../src/domain/edits/ProjectDraft';
 import { AppError } from '../../../src/domain/errors';
 import { assertCanGrant, canManageMember } from '../../../src/domain/planning/membership';
 import type { Project } from '../../../src/domain/project/collections';
+import { canEdit } from '../../../src/domain/project/permissions';
 import type { ServerContext } from '../core/context';
 import type { Handler } from '../core/serverArea';
+import { prepareChatRevocation } from '../marketplace/quoteChats';
 import { COUPLE_EDIT, requireProject } from '../project/access';
 import { changeProject, createServerStamp } from '../project/changeProject';
 
@@ -51,13 +53,23 @@ export const removeMember: Handler<'projectMember.remove'> = (context, { project
     await setMembers(context, transaction, project, members);
   });
 
-/** Replaces the members of `project`, and unassigns the tasks of those who are no longer among them. */
+/**
+ * Replaces the members of `project`, and unassigns the tasks of those who are no longer among them.
+ * Whoever may no longer edit its money is removed from the chats of its quotes.
+ */
 export async function setMembers(
   context: ServerContext,
   transaction: Transaction,
   project: Project,
   members: Project['members'],
 ): Promise<ChangedRecord[]> {
+  const revokeQuoteChats = await prepareChatRevocation(context, transaction, {
+    userIds: project.memberIds.filter(
+      userId => canEdit(project.members[userId], 'money') && !canEdit(members[userId], 'money'),
+    ),
+    field: 'projectId',
+    id: project.id,
+  });
   const stamp = createServerStamp(context, null);
   const { records } = await changeProject(context, transaction, project.id, draft => {
     draft.putRecord('projects', {
@@ -75,5 +87,6 @@ export async function setMembers(
       stamp,
     );
   });
+  revokeQuoteChats();
   return records;
 }

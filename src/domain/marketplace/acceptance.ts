@@ -31,6 +31,14 @@ export const acceptanceSchema = z
     message: 'depositTooLarge',
   });
 
+/** The form keeps its schedule while `hasSchedule` is off, without validating or sending it. */
+export const acceptanceFormSchema = z
+  .custom<Acceptance & { hasSchedule: boolean; schedule: PaymentSchedule }>()
+  .transform(({ hasSchedule, ...values }): z.input<typeof acceptanceSchema> =>
+    hasSchedule ? values : { ...values, schedule: null },
+  )
+  .pipe(acceptanceSchema);
+
 export type Acceptance = z.infer<typeof acceptanceSchema>;
 export type PaymentSchedule = z.infer<typeof paymentScheduleSchema>;
 

@@ -58,7 +58,7 @@ export const quoteSummarySchema = quoteSchema
   .extend({ requesterName: z.string().nullable() });
 
 export const quoteViewSchema = z.discriminatedUnion('party', [
-  quoteSummarySchema.extend({ party: z.literal('vendor') }),
+  quoteSummarySchema.extend({ party: z.literal('vendor'), isReadOnly: z.boolean() }),
   quoteSummarySchema.extend({
     party: z.literal('couple'),
     projectId: idSchema,

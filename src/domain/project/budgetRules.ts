@@ -16,6 +16,13 @@ export function deleteItemPayments(
     .map(payment => buildDelete('payments', payment.id));
 }
 
+export function checkAcceptedAmount({ before, after }: EntityChange<'budgetItems'>): Mutation[] {
+  if (before?.quoteId && after && after.actual !== before.actual) {
+    throw new AppError('quoteAmountFixed');
+  }
+  return [];
+}
+
 export function checkPaymentItem(
   { after }: EntityChange<'payments'>,
   draft: ProjectDraft,

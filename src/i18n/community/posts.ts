@@ -84,6 +84,7 @@ export const comment = {
 
 export const saved = {
   title: { vi: 'Đã lưu', en: 'Saved' },
+  posts: { vi: 'Bài viết', en: 'Posts' },
   emptyPostsTitle: { vi: 'Chưa lưu bài viết nào', en: 'No saved posts' },
   emptyPostsMessage: {
     vi: 'Chạm vào dấu trang dưới một bài viết để xem lại ở đây.',

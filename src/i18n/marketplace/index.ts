@@ -43,8 +43,8 @@ export const marketplaceErrors = {
     en: 'This package is no longer offered. Choose another.',
   },
   quoteAmountChanged: {
-    vi: 'Nhà cung cấp vừa đổi giá. Hãy xem giá mới trước khi chốt.',
-    en: 'The vendor has just changed the amount. Review it before you accept.',
+    vi: 'Nhà cung cấp vừa đổi giá. Hãy quay lại xem giá mới trước khi chốt.',
+    en: 'The vendor has just changed the amount. Go back and review it before you accept.',
   },
   quoteAmountFixed: {
     vi: 'Giá đã chốt không thể sửa. Hãy ghi khoản phát sinh vào một hạng mục riêng.',

@@ -101,6 +101,5 @@ export const quoteAcceptance = {
   balance: { vi: 'Còn lại {{amount}}', en: 'Balance of {{amount}}' },
   depositTitle: { vi: 'Đặt cọc', en: 'Deposit' },
   balanceTitle: { vi: 'Trả nốt', en: 'Balance' },
-  reviewAmount: { vi: 'Xem giá mới', en: 'Review' },
   done: { vi: 'Đã chốt và ghi vào ngân sách.', en: 'Accepted and added to the budget.' },
 };
