@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { idSchema, timestampSchema } from '../schemas';
+import { arrivalFieldsSchema } from './arrival';
 import {
   budgetItemFieldsSchema,
   budgetItemServerFieldsSchema,
@@ -8,6 +9,7 @@ import {
   vendorFieldsSchema,
 } from './budget';
 import { ceremonyFieldsSchema } from './ceremony';
+import { giftFieldsSchema } from './gift';
 import { guestFieldsSchema, guestServerFieldsSchema } from './guest';
 import type { PermissionScope } from './permissions';
 import { projectFieldsSchema, projectServerFieldsSchema } from './project';
@@ -102,6 +104,20 @@ export const COLLECTIONS = {
     labelField: 'name',
     maxCount: 500,
   },
+  arrivals: {
+    fields: arrivalFieldsSchema,
+    entity: metadataSchema.extend(arrivalFieldsSchema.shape),
+    scope: 'planning',
+    labelField: 'guestName',
+    maxCount: 3 * LIMITS.guestsPerProject,
+  },
+  gifts: {
+    fields: giftFieldsSchema,
+    entity: metadataSchema.extend(giftFieldsSchema.shape),
+    scope: 'money',
+    labelField: 'giverName',
+    maxCount: 2 * LIMITS.guestsPerProject,
+  },
 } satisfies Record<string, CollectionDefinition>;
 
 type Collections = typeof COLLECTIONS;
@@ -125,6 +141,8 @@ export type Table = Entity<'tables'>;
 export type BudgetItem = Entity<'budgetItems'>;
 export type Payment = Entity<'payments'>;
 export type Vendor = Entity<'vendors'>;
+export type Arrival = Entity<'arrivals'>;
+export type Gift = Entity<'gifts'>;
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
 export const SUBCOLLECTION_NAMES = COLLECTION_NAMES.filter(name => name !== 'projects');

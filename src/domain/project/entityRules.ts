@@ -5,6 +5,7 @@ import type { ProjectDraft } from '../edits/ProjectDraft';
 import { AppError } from '../errors';
 import { checkPaymentItem, deleteItemPayments, detachDeletedVendor } from './budgetRules';
 import type { CollectionName, Entity } from './collections';
+import { createMergedGuestRule, transferGuestRecords } from './deskRules';
 import { checkGuestSeats, checkTableChange } from './seatingRules';
 
 /** `before` is undefined for a creation and `after` for a deletion. */
@@ -14,18 +15,20 @@ export type EntityChange<Name extends CollectionName> = {
 };
 
 /** Throws an `AppError` to refuse a change, or returns the mutations that must follow from it. */
-type EntityRule<Name extends CollectionName> = (
+export type EntityRule<Name extends CollectionName> = (
   change: EntityChange<Name>,
   draft: ProjectDraft,
 ) => Mutation[];
 
 const ENTITY_RULES: { [Name in CollectionName]?: EntityRule<Name>[] } = {
   ceremonies: [checkCeremonyDeletion],
-  guests: [checkGuestSeats, transferLinkHashes],
+  guests: [checkGuestSeats, transferLinkHashes, transferGuestRecords],
   tables: [checkTableChange],
   budgetItems: [deleteItemPayments],
   payments: [checkPaymentItem],
   vendors: [detachDeletedVendor],
+  arrivals: [createMergedGuestRule('arrivals')],
+  gifts: [createMergedGuestRule('gifts')],
 };
 
 export function checkEntityRules<Name extends CollectionName>(

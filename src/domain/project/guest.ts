@@ -50,6 +50,8 @@ export const guestServerFieldsSchema = z.object({
   linkHashes: z.array(z.string()).default([]),
 });
 
+/** A guest without its sync metadata. */
+export type GuestSummary = z.infer<typeof guestFieldsSchema> & { id: string };
 export type Rsvp = z.infer<typeof rsvpSchema>;
 export type Attendance = z.infer<typeof attendanceSchema>;
 

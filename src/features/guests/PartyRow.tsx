@@ -4,12 +4,12 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { getAddressedName } from '../../domain/invitation/invitation';
-import type { Guest } from '../../domain/project/collections';
+import type { GuestSummary } from '../../domain/project/guest';
 import { describeGuestOrigin, joinDetails } from '../../i18n/planning/labels';
 import { SyncMark } from '../project/SyncMark';
 
 type PartyRowProps = Omit<ListRowProps, 'title' | 'subtitle'> & {
-  guest: Guest;
+  guest: GuestSummary;
   /** Follows the side and the group in the subtitle. */
   detail?: string;
   /** Marks a party that outgrew its table. */

@@ -1,9 +1,12 @@
 import { useMemo } from 'react';
 import { createGuestSearch, sortGuests } from '../../domain/planning/guestSearch';
-import type { Guest } from '../../domain/project/collections';
+import type { GuestSummary } from '../../domain/project/guest';
 
 /** The guests whose name or phone matches `query`, ordered by given name. Memoize `guests`. */
-export function useGuestSearch(guests: readonly Guest[], query: string): readonly Guest[] {
+export function useGuestSearch<Item extends GuestSummary>(
+  guests: readonly Item[],
+  query: string,
+): readonly Item[] {
   const searchGuests = useMemo(() => createGuestSearch(sortGuests(guests)), [guests]);
   return useMemo(() => searchGuests(query), [searchGuests, query]);
 }

@@ -1,28 +1,20 @@
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { canRead, isCouple } from '../../domain/project/permissions';
+import { Segments } from '../../components/Segments';
+import { isCouple } from '../../domain/project/permissions';
 import {
   createProjectScreen,
   type ProjectScreenProps,
 } from '../../features/project/createProjectScreen';
 import { SyncBanner } from '../../features/project/SyncBanner';
-import { DueNext } from './DueNext';
-import {
-  BudgetTile,
-  CeremoniesTile,
-  GuestsTile,
-  MembersTile,
-  SeatingTile,
-  TasksTile,
-} from './PlanningTiles';
+import { useToday } from '../../utils/useToday';
+import { Keepsake } from './keepsake/Keepsake';
 import { ProjectHero } from './ProjectHero';
-import { ProjectProgress } from './ProjectProgress';
-import { AlbumsTile, InvitationTile } from './SharingTiles';
+import { ProjectPlan } from './ProjectPlan';
 
 export const ProjectHomeScreen = createProjectScreen(ProjectHome);
 
@@ -32,6 +24,8 @@ function ProjectHome({
   member,
 }: ProjectScreenProps<'ProjectHome'>): ReactElement {
   const { t } = useTranslation();
+  const hasWeddingPassed = project.weddingDate < useToday();
+  const [tab, setTab] = useState<'keepsake' | 'plan'>('keepsake');
   const openEditor = (): void => navigation.navigate('EditProject', { projectId: project.id });
   return (
     <Screen
@@ -50,18 +44,21 @@ function ProjectHome({
       <ScrollContent>
         <SyncBanner />
         <ProjectHero project={project} />
-        <ProjectProgress projectId={project.id} />
-        <Row gap="md" isWrapping>
-          <TasksTile projectId={project.id} />
-          <CeremoniesTile projectId={project.id} />
-          <GuestsTile projectId={project.id} />
-          <SeatingTile projectId={project.id} />
-          {canRead(member, 'money') && <BudgetTile projectId={project.id} />}
-          <InvitationTile projectId={project.id} />
-          <AlbumsTile projectId={project.id} />
-          <MembersTile projectId={project.id} />
-        </Row>
-        <DueNext projectId={project.id} />
+        {hasWeddingPassed && (
+          <Segments
+            options={[
+              { value: 'keepsake', label: t('keepsake.title') },
+              { value: 'plan', label: t('keepsake.plan') },
+            ]}
+            value={tab}
+            onChange={setTab}
+          />
+        )}
+        {hasWeddingPassed && tab === 'keepsake' ? (
+          <Keepsake projectId={project.id} />
+        ) : (
+          <ProjectPlan projectId={project.id} />
+        )}
       </ScrollContent>
     </Screen>
   );

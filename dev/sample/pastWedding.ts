@@ -1,0 +1,129 @@
+import { range } from 'es-toolkit';
+import { addGuestMedia } from '../../functions/src/media/guestMedia';
+import { addDays, toVietnamDate } from '../../src/domain/dates';
+import { buildCheckIn } from '../../src/domain/desk/arrivals';
+import { buildCreate } from '../../src/domain/edits/mutations';
+import { getWeddingAlbum } from '../../src/domain/media/album';
+import { buildAttendanceUpdate } from '../../src/domain/planning/guestMutations';
+import type { GiftFields } from '../../src/domain/project/gift';
+import { createServerContext } from '../serverContext';
+import { postForm, publishInvitation } from './invitations';
+import type { SamplePeople } from './people';
+import { uploadPhoto } from './photos';
+import { seedReception } from './planning/receptions';
+import { createProject, readEntities, sendMutations, type CreatedProject } from './projects';
+
+const GIFTS: Partial<GiftFields>[] = [
+  { amount: 500_000 },
+  { amount: 1_000_000 },
+  { kind: 'transfer', amount: 2_000_000 },
+  { kind: 'gold', goldHundredths: 50, note: 'Nhẫn trơn' },
+  { amount: 1_500_000 },
+  { kind: 'transfer', amount: 1_000_000 },
+  { amount: 3_000_000 },
+  { kind: 'present', note: 'Bộ ấm trà Bát Tràng' },
+];
+
+const WISHES = [
+  {
+    authorName: 'Dì Sáu',
+    text: 'Chúc hai con đầu bạc răng long, nhà lúc nào cũng đầy tiếng cười.',
+  },
+  {
+    authorName: 'Hội bạn Cần Thơ',
+    text: 'Lo đám cưới cho bao nhiêu người, nay mới tới lượt Oanh. Hạnh phúc nha!',
+  },
+];
+
+/** A small wedding that took place a month ago. Resolves to its project id. */
+export async function seedPastWedding(people: SamplePeople): Promise<string> {
+  const project = await createProject(people.oanh, {
+    projectId: 'past',
+    title: 'Hoàng Phúc & Kim Oanh',
+    weddingDate: addDays(toVietnamDate(Date.now()), -30),
+    receptionTitle: 'Thành hôn',
+  });
+  await seedGuests(people, project);
+  await seedPhotos(people, project);
+  await seedWishes(people, project);
+  return project.projectId;
+}
+
+async function seedGuests(
+  { oanh }: SamplePeople,
+  { projectId, receptionId: ceremonyId }: CreatedProject,
+): Promise<void> {
+  await seedReception(oanh, projectId, {
+    ceremonyId,
+    side: 'bride',
+    tableName: 'Bàn',
+    tableCount: 6,
+    capacity: 10,
+  });
+  const mutations = (await readEntities(projectId, 'guests')).flatMap((guest, index) => {
+    const attendance = guest.attendance[ceremonyId];
+    return attendance?.rsvp === 'yes'
+      ? [
+          ...buildCheckIn(guest, ceremonyId, [], attendance.headcount),
+          buildCreate('gifts', {
+            ...GIFTS[index % GIFTS.length],
+            guestId: guest.id,
+            giverName: guest.name,
+            side: guest.side,
+            ceremonyId,
+          }),
+        ]
+      : [buildAttendanceUpdate(guest, ceremonyId, { rsvp: 'no' })];
+  });
+  await sendMutations(oanh, projectId, [
+    ...mutations,
+    buildCreate('budgetItems', {
+      category: 'Tiệc cưới',
+      estimated: 24_000_000,
+      actual: 25_200_000,
+    }),
+  ]);
+}
+
+async function seedPhotos(
+  { oanh, yen }: SamplePeople,
+  { projectId, receptionId }: CreatedProject,
+): Promise<void> {
+  const albumId = 'past-reception';
+  await oanh.call('project.setCover', { projectId, mediaId: await uploadPhoto(oanh, 6) });
+  await oanh.call('album.save', {
+    albumId,
+    ownerType: 'project',
+    ownerId: projectId,
+    title: 'Tiệc bên sông Hậu',
+    ceremonyId: receptionId,
+  });
+  await oanh.call('album.addItems', {
+    albumId,
+    mediaIds: await Promise.all(range(1, 4).map(variant => uploadPhoto(oanh, variant))),
+  });
+
+  const mediaIds = await Promise.all(range(8, 11).map(variant => uploadPhoto(yen, variant)));
+  for (const mediaId of mediaIds) {
+    await addGuestMedia(createServerContext(), {
+      projectId,
+      uploaderId: yen.id,
+      uploaderName: yen.displayName,
+      mediaId,
+    });
+  }
+  await oanh.call('album.approveItems', { albumId: getWeddingAlbum(projectId).id, mediaIds });
+}
+
+async function seedWishes({ oanh }: SamplePeople, { projectId }: CreatedProject): Promise<void> {
+  const url = await publishInvitation(oanh, {
+    projectId,
+    fields: {
+      groom: { shortName: 'Hoàng Phúc', fullName: 'Trương Hoàng Phúc' },
+      bride: { shortName: 'Kim Oanh', fullName: oanh.displayName },
+    },
+  });
+  for (const wish of WISHES) {
+    await postForm(`${url}/wishes`, wish);
+  }
+}

@@ -1,0 +1,114 @@
+import Printer from 'lucide-react-native/icons/printer';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { MenuButton } from '../../components/MenuButton';
+import { Screen } from '../../components/Screen';
+import { useDevice } from '../../context/ServicesContext';
+import type { GuestSummary } from '../../domain/project/guest';
+import { canEdit } from '../../domain/project/permissions';
+import { useCurrentCeremony } from '../../features/desk/useCurrentCeremony';
+import { usePrintActions } from '../../features/desk/usePrintActions';
+import { CeremonyPicker } from '../../features/guests/CeremonyPicker';
+import {
+  createProjectScreen,
+  type ProjectScreenProps,
+} from '../../features/project/createProjectScreen';
+import { SyncBanner } from '../../features/project/SyncBanner';
+import { ArrivalProgress } from './ArrivalProgress';
+import { DeskPartyList } from './DeskPartyList';
+import { DeskSheets, type DeskSheet } from './DeskSheets';
+import { InvitationScanner } from './InvitationScanner';
+import { useDesk } from './useDesk';
+
+export const DeskScreen = createProjectScreen(ReceptionDesk);
+
+function ReceptionDesk({ project, member }: ProjectScreenProps<'Desk'>): ReactElement {
+  const { t } = useTranslation();
+  const { requestCameraPermission } = useDevice();
+  const { ceremonies, ceremonyId, setCeremonyId } = useCurrentCeremony(project.id);
+  const desk = useDesk(project.id, ceremonyId);
+  const printActions = usePrintActions(project.id, ceremonyId);
+  const [query, setQuery] = useState('');
+  const [isScanning, setIsScanning] = useState(false);
+  const [sheet, setSheet] = useState<DeskSheet | null>(null);
+  const isEditable = canEdit(member, 'planning');
+
+  async function startScanning(): Promise<void> {
+    await requestCameraPermission();
+    setIsScanning(true);
+  }
+
+  function openCheckIn(guest: GuestSummary): void {
+    Keyboard.dismiss();
+    setSheet({ type: 'checkIn', guest });
+  }
+
+  const summary = (
+    <>
+      <SyncBanner />
+      <CeremonyPicker ceremonies={ceremonies} value={ceremonyId} onChange={setCeremonyId} />
+      <ArrivalProgress desk={desk} />
+    </>
+  );
+  const footer = (
+    <Row>
+      {isEditable && (
+        <Button
+          variant="secondary"
+          isFlexible
+          label={t('desk.addWalkIn')}
+          onPress={() => setSheet({ type: 'walkIn', name: query })}
+        />
+      )}
+      {isScanning ? (
+        <Button isFlexible label={t('desk.searchByName')} onPress={() => setIsScanning(false)} />
+      ) : (
+        <Button isFlexible label={t('desk.scan')} onPress={startScanning} />
+      )}
+    </Row>
+  );
+  return (
+    <Screen
+      title={t('desk.title')}
+      actions={
+        <MenuButton
+          variant="outlined"
+          icon={Printer}
+          label={t('desk.print')}
+          title={t('desk.print')}
+          actions={printActions}
+        />
+      }
+      footer={footer}
+    >
+      {isScanning ? (
+        <InvitationScanner
+          guests={desk.guests}
+          summary={summary}
+          isPaused={sheet !== null}
+          onMatch={openCheckIn}
+        />
+      ) : (
+        <DeskPartyList
+          desk={desk}
+          summary={summary}
+          query={query}
+          onQueryChange={setQuery}
+          onPick={openCheckIn}
+        />
+      )}
+      {sheet && (
+        <DeskSheets
+          desk={desk}
+          sheet={sheet}
+          isEditable={isEditable}
+          onChange={setSheet}
+          onCheckedIn={() => setQuery('')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Row } from '../../../components/Layout';
+import { getWeddingAlbum } from '../../../domain/media/album';
+import { canRead } from '../../../domain/project/permissions';
+import { useMember } from '../../../store/projectHooks';
+import { useOperationQuery } from '../../../store/useOperationQuery';
+import { SeatingTile } from '../PlanningTiles';
+import { AlbumsTile } from '../SharingTiles';
+import { DeskTile, GiftsTile } from '../WeddingDayTiles';
+import { CeremonyMemories } from './CeremonyMemories';
+import { RecentWishes, SharedPhotos } from './GuestMemories';
+
+/** The project home after the wedding date. */
+export function Keepsake({ projectId }: { projectId: string }): ReactElement {
+  const member = useMember(projectId);
+  const albums = useOperationQuery('album.list', { ownerType: 'project', ownerId: projectId }).data
+    ?.albums;
+  // The list leaves out the wedding album when the couple keeps its photos to itself.
+  const arePhotosPrivate = albums?.every(({ id }) => id !== getWeddingAlbum(projectId).id);
+  return (
+    <>
+      <Row gap="md" isWrapping>
+        <DeskTile projectId={projectId} />
+        {canRead(member, 'money') && <GiftsTile projectId={projectId} />}
+        <SeatingTile projectId={projectId} />
+        <AlbumsTile projectId={projectId} />
+      </Row>
+      <CeremonyMemories projectId={projectId} albums={albums ?? []} />
+      {!arePhotosPrivate && <SharedPhotos projectId={projectId} />}
+      <RecentWishes projectId={projectId} />
+    </>
+  );
+}
