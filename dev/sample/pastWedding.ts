@@ -7,8 +7,8 @@ import { getWeddingAlbum } from '../../src/domain/media/album';
 import { buildAttendanceUpdate } from '../../src/domain/planning/guestMutations';
 import type { GiftFields } from '../../src/domain/project/gift';
 import { createServerContext } from '../serverContext';
-import { postForm, publishInvitation } from './invitations';
-import type { SamplePeople } from './people';
+import type { Account } from './accounts';
+import { postForm, publishInvitation, SAMPLE_CONTENT } from './invitations';
 import { uploadPhoto } from './photos';
 import { seedReception } from './planning/receptions';
 import { createProject, readEntities, sendMutations, type CreatedProject } from './projects';
@@ -36,24 +36,23 @@ const WISHES = [
 ];
 
 /** A small wedding that took place a month ago. Resolves to its project id. */
-export async function seedPastWedding(people: SamplePeople): Promise<string> {
-  const project = await createProject(people.oanh, {
-    projectId: 'past',
+export async function seedPastWedding(owner: Account, guest: Account): Promise<string> {
+  const project = await createProject(owner, {
     title: 'Hoàng Phúc & Kim Oanh',
     weddingDate: addDays(toVietnamDate(Date.now()), -30),
     receptionTitle: 'Thành hôn',
   });
-  await seedGuests(people, project);
-  await seedPhotos(people, project);
-  await seedWishes(people, project);
+  await seedGuests(owner, project);
+  await seedPhotos(owner, guest, project);
+  await seedWishes(owner, project);
   return project.projectId;
 }
 
 async function seedGuests(
-  { oanh }: SamplePeople,
+  owner: Account,
   { projectId, receptionId: ceremonyId }: CreatedProject,
 ): Promise<void> {
-  await seedReception(oanh, projectId, {
+  await seedReception(owner, projectId, {
     ceremonyId,
     side: 'bride',
     tableName: 'Bàn',
@@ -75,7 +74,7 @@ async function seedGuests(
         ]
       : [buildAttendanceUpdate(guest, ceremonyId, { rsvp: 'no' })];
   });
-  await sendMutations(oanh, projectId, [
+  await sendMutations(owner, projectId, [
     ...mutations,
     buildCreate('budgetItems', {
       category: 'Tiệc cưới',
@@ -86,41 +85,52 @@ async function seedGuests(
 }
 
 async function seedPhotos(
-  { oanh, yen }: SamplePeople,
+  owner: Account,
+  guest: Account,
   { projectId, receptionId }: CreatedProject,
 ): Promise<void> {
   const albumId = 'past-reception';
-  await oanh.call('project.setCover', { projectId, mediaId: await uploadPhoto(oanh, 6) });
-  await oanh.call('album.save', {
+  await owner.call('project.setCover', { projectId, mediaId: await uploadPhoto(owner, 6) });
+  await owner.call('album.save', {
     albumId,
     ownerType: 'project',
     ownerId: projectId,
     title: 'Tiệc bên sông Hậu',
     ceremonyId: receptionId,
   });
-  await oanh.call('album.addItems', {
+  await owner.call('album.addItems', {
     albumId,
-    mediaIds: await Promise.all(range(1, 4).map(variant => uploadPhoto(oanh, variant))),
+    mediaIds: await Promise.all(range(1, 4).map(variant => uploadPhoto(owner, variant))),
   });
 
-  const mediaIds = await Promise.all(range(8, 11).map(variant => uploadPhoto(yen, variant)));
+  const mediaIds = await Promise.all(range(8, 11).map(variant => uploadPhoto(guest, variant)));
   for (const mediaId of mediaIds) {
     await addGuestMedia(createServerContext(), {
       projectId,
-      uploaderId: yen.id,
-      uploaderName: yen.displayName,
+      uploaderId: guest.id,
+      uploaderName: guest.displayName,
       mediaId,
     });
   }
-  await oanh.call('album.approveItems', { albumId: getWeddingAlbum(projectId).id, mediaIds });
+  await owner.call('album.approveItems', { albumId: getWeddingAlbum(projectId).id, mediaIds });
 }
 
-async function seedWishes({ oanh }: SamplePeople, { projectId }: CreatedProject): Promise<void> {
-  const url = await publishInvitation(oanh, {
+async function seedWishes(owner: Account, { projectId }: CreatedProject): Promise<void> {
+  const url = await publishInvitation(owner, {
     projectId,
     fields: {
-      groom: { shortName: 'Hoàng Phúc', fullName: 'Trương Hoàng Phúc' },
-      bride: { shortName: 'Kim Oanh', fullName: oanh.displayName },
+      groom: {
+        ...SAMPLE_CONTENT.groom,
+        father: 'Ông Trương Văn Lộc',
+        shortName: 'Hoàng Phúc',
+        fullName: 'Trương Hoàng Phúc',
+      },
+      bride: {
+        ...SAMPLE_CONTENT.bride,
+        father: 'Ông Lâm Văn Tài',
+        shortName: 'Kim Oanh',
+        fullName: owner.displayName,
+      },
     },
   });
   for (const wish of WISHES) {

@@ -18,7 +18,7 @@ export async function seedArea({ projectId, people, screens }: SampleData): Prom
   ]);
 
   const path = `/projects/${projectId}`;
-  const pastPath = `/projects/${await seedPastWedding(people)}`;
+  const pastPath = `/projects/${await seedPastWedding(people.oanh, people.yen)}`;
   screens.push(
     { name: 'Desk', path: `${path}/desk`, person: 'quan' },
     { name: 'RecordGifts', path: `${path}/gift-entry`, person: 'quan' },

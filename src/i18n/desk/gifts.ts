@@ -36,6 +36,7 @@ export const gifts = {
   recorded: { vi: 'Đã ghi: {{name}}', en: 'Recorded: {{name}}' },
   saveAndNext: { vi: 'Lưu và ghi tiếp', en: 'Save and next' },
   giver: { vi: 'Người mừng', en: 'Giver' },
+  guest: { vi: 'Khách trong danh sách', en: 'Guest on the list' },
   kind: { vi: 'Hình thức', en: 'Kind' },
   amount: { vi: 'Số tiền', en: 'Amount' },
   gold: { vi: 'Số vàng (chỉ)', en: 'Gold (chỉ)' },

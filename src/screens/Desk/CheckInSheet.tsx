@@ -55,13 +55,15 @@ export function CheckInSheet({
       t(totalCount > 0 ? 'desk.checkedIn' : 'desk.checkInCancelled', { name, count: totalCount }),
     );
     onCheckedIn();
+    sheetProps.onClose();
   }
 
   async function saveAndChooseTable(): Promise<void> {
     await saveCheckIn();
-    onChooseTable(guest.id);
+    closeAndRun(() => onChooseTable(guest.id));
   }
 
+  const isClosing = !sheetProps.isVisible;
   const updateLabel = t(totalCount > 0 ? 'desk.updateCount' : 'desk.cancelCheckIn');
   const footer = isEditable && (
     <>
@@ -69,13 +71,14 @@ export function CheckInSheet({
         <Button
           variant="secondary"
           label={t('desk.checkInAndSeat')}
-          onPress={() => closeAndRun(saveAndChooseTable)}
+          isDisabled={isClosing}
+          onPress={saveAndChooseTable}
         />
       )}
       <Button
         label={hasArrived ? updateLabel : t('desk.checkIn')}
-        isDisabled={totalCount === arrivedCount}
-        onPress={() => closeAndRun(saveCheckIn)}
+        isDisabled={isClosing || totalCount === arrivedCount}
+        onPress={saveCheckIn}
       />
     </>
   );

@@ -36,6 +36,7 @@ import { useAppSelector } from '../../store/hooks';
 import { useCeremonies } from '../../store/projectHooks';
 import { selectProjectView } from '../../store/projectSelectors';
 import { AttendanceCard } from './AttendanceCard';
+import { GuestGifts } from './GuestGifts';
 import { MergeSection } from './MergeSection';
 
 export const GuestScreen = createProjectScreen(GuestDetail);
@@ -108,6 +109,7 @@ function GuestDetail({
             )
           );
         })}
+        <GuestGifts {...guestParams} />
         <Column gap="none">
           {guest.email !== '' && <ListRow icon={Mail} title={guest.email} />}
           <ListRow

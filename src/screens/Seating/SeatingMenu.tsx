@@ -11,6 +11,7 @@ import type { SheetAction } from '../../components/ActionSheet';
 import { MenuButton } from '../../components/MenuButton';
 import { buildDelete } from '../../domain/edits/mutations';
 import { countPeople, type SeatingPlan } from '../../domain/planning/seatingPlan';
+import { usePrintActions } from '../../features/desk/usePrintActions';
 import { useExportSpreadsheet } from '../../features/project/useExportSpreadsheet';
 import { useSaveEach } from '../../store/projectHooks';
 import { buildSeatingSheet } from './seatingSheet';
@@ -36,6 +37,7 @@ export function SeatingMenu({
   const saveEach = useSaveEach(projectId);
   const undoAutoSeating = useUndoAutoSeating(projectId, ceremonyId);
   const exportSpreadsheet = useExportSpreadsheet();
+  const printActions = usePrintActions(projectId, ceremonyId);
   const autoSeatedParties = plan.parties.filter(party => party.isAutoSeated);
   const emptyTables = plan.tables.filter(table => table.seatedCount === 0);
   const deleteLabel = t('seating.deleteEmptyTables', { count: emptyTables.length });
@@ -47,6 +49,7 @@ export function SeatingMenu({
       icon: FileDown,
       onPress: () => exportSpreadsheet(t('seating.exportFileName'), [buildSeatingSheet(plan, t)]),
     },
+    ...printActions,
   ];
   const editActions: SheetAction[] = compact([
     {
