@@ -3,6 +3,7 @@ import { addGuestMedia } from '../../functions/src/media/guestMedia';
 import { addDays, toVietnamDate } from '../../src/domain/dates';
 import { buildCheckIn } from '../../src/domain/desk/arrivals';
 import { buildCreate } from '../../src/domain/edits/mutations';
+import { createId } from '../../src/domain/ids';
 import { getWeddingAlbum } from '../../src/domain/media/album';
 import { buildAttendanceUpdate } from '../../src/domain/planning/guestMutations';
 import type { GiftFields } from '../../src/domain/project/gift';
@@ -89,7 +90,7 @@ async function seedPhotos(
   guest: Account,
   { projectId, receptionId }: CreatedProject,
 ): Promise<void> {
-  const albumId = 'past-reception';
+  const albumId = createId();
   await owner.call('project.setCover', { projectId, mediaId: await uploadPhoto(owner, 6) });
   await owner.call('album.save', {
     albumId,

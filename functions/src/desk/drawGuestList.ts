@@ -1,12 +1,12 @@
 import { PageSizes, type PDFDocument, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
 import { chunk } from 'es-toolkit';
 import type { TFunction } from 'i18next';
-import { colors } from '../../../src/constants/theme';
 import { getAddressedName } from '../../../src/domain/invitation/invitation';
 import type { SeatingPlan } from '../../../src/domain/planning/seatingPlan';
 import { describeGuestOrigin, joinDetails } from '../../../src/i18n/planning/labels';
 import { embedTypeface, toPdfColor } from '../pdf/document';
 import { drawCenteredText } from '../pdf/text';
+import { PRINT_COLORS } from './printColors';
 
 const TITLE_BOX = { left: 40, top: 32, width: 515, height: 28 };
 const FIRST_ROW_TOP = 68;
@@ -52,7 +52,7 @@ export async function drawGuestList(
     page.setFont(font);
     drawCenteredText(
       page,
-      [{ text, font, size: 14, color: colors.ink, isSingleLine: true }],
+      [{ text, font, size: 14, color: PRINT_COLORS.text, isSingleLine: true }],
       TITLE_BOX,
     );
     [header, ...pageRows].forEach((cells, rowIndex) => drawRow(page, font, cells, rowIndex));
@@ -64,7 +64,7 @@ function drawRow(page: PDFPage, font: PDFFont, cells: string[], rowIndex: number
   const style = {
     font,
     size: 10,
-    color: rowIndex === 0 ? colors.primary : colors.ink,
+    color: rowIndex === 0 ? PRINT_COLORS.accent : PRINT_COLORS.text,
     isSingleLine: true,
     isLeftAligned: true,
   };
@@ -81,6 +81,6 @@ function drawRow(page: PDFPage, font: PDFFont, cells: string[], rowIndex: number
     start: { x: TITLE_BOX.left, y },
     end: { x: TITLE_BOX.left + TITLE_BOX.width, y },
     thickness: 0.25,
-    color: toPdfColor(colors.inputBorder),
+    color: toPdfColor(PRINT_COLORS.separator),
   });
 }

@@ -1,10 +1,10 @@
 import { PageSizes, type PDFDocument } from '@cantoo/pdf-lib';
 import { chunk } from 'es-toolkit';
-import { colors } from '../../../src/constants/theme';
 import { getAddressedName } from '../../../src/domain/invitation/invitation';
 import type { TablePlan } from '../../../src/domain/planning/seatingPlan';
 import { embedTypeface, toPdfColor } from '../pdf/document';
 import { drawCenteredText } from '../pdf/text';
+import { PRINT_COLORS } from './printColors';
 
 const CARDS_PER_PAGE = 2;
 const [CARD_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
@@ -34,14 +34,14 @@ export async function drawTableCards(
       const cardTop = index * CARD_HEIGHT;
       const column = { ...COLUMN_SIZE, top: cardTop + TEXT_MARGIN };
       const heading = [
-        { text: projectTitle, font: script, size: 26, color: colors.primary },
-        { text: table.label, font: sans, size: 58, color: colors.ink },
+        { text: projectTitle, font: script, size: 26, color: PRINT_COLORS.accent },
+        { text: table.label, font: sans, size: 58, color: PRINT_COLORS.text },
       ];
       const names = parties.map(({ guest }) => ({
         text: getAddressedName(guest),
         font: sans,
         size: 15,
-        color: colors.ink,
+        color: PRINT_COLORS.text,
         marginTop: 4,
         isSingleLine: true,
       }));
@@ -52,7 +52,7 @@ export async function drawTableCards(
         width: CARD_WIDTH - 2 * FRAME_MARGIN,
         height: CARD_HEIGHT - 2 * FRAME_MARGIN,
         borderWidth: 1,
-        borderColor: toPdfColor(colors.primary),
+        borderColor: toPdfColor(PRINT_COLORS.accent),
       });
       drawCenteredText(page, heading, {
         ...column,
