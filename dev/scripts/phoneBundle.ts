@@ -25,8 +25,9 @@ export async function buildPhoneBundle(platform: 'android' | 'ios'): Promise<str
   return bundlePath;
 }
 
-/** Compiles with the flags of React Native's Gradle plugin, and resolves to the size in MB. */
+/** Compiles with the `hermesFlags` of android/app/build.gradle, and resolves to the size in MB. */
 export async function compileToBytecode(bundlePath: string): Promise<number> {
-  await execa`${HERMES_COMPILER} -w -O -output-source-map -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
+  await execa`${HERMES_COMPILER} -w -O -output-source-map -fstrip-function-names
+    -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
   return (await stat(`${bundlePath}.hbc`)).size / 1e6;
 }
