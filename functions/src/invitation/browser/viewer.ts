@@ -9,7 +9,7 @@ export function enableViewer(dialog: HTMLDialogElement): void {
     tiles.forEach((tile, index) =>
       tile.addEventListener('click', event => {
         dialog.showModal();
-        slides.append(...tiles.map(createSlide));
+        slides.append(...tiles.map(slideTile => createSlide(slideTile, slideTile === tile)));
         slides.scrollLeft = index * slides.clientWidth;
         event.preventDefault();
       }),
@@ -23,17 +23,30 @@ export function enableViewer(dialog: HTMLDialogElement): void {
       }),
     ),
   );
-  slides.addEventListener('scroll', () =>
-    slides.querySelectorAll('video').forEach(video => video.pause()),
-  );
+  slides.addEventListener('scroll', () => pauseHiddenVideos(slides));
   dialog.addEventListener('close', () => {
     slides.textContent = '';
   });
 }
 
-function createSlide(tile: HTMLAnchorElement): HTMLElement {
+function pauseHiddenVideos(slides: HTMLElement): void {
+  const currentSlide = slides.children[Math.round(slides.scrollLeft / slides.clientWidth)];
+  for (const video of slides.querySelectorAll('video')) {
+    if (video !== currentSlide) {
+      video.pause();
+    }
+  }
+}
+
+function createSlide(tile: HTMLAnchorElement, isOpened: boolean): HTMLElement {
   return tile.dataset.kind === 'video'
-    ? createElement('video', { preload: 'none', controls: true, playsInline: true, src: tile.href })
+    ? createElement('video', {
+        preload: 'none',
+        autoplay: isOpened,
+        controls: true,
+        playsInline: true,
+        src: tile.href,
+      })
     : createElement('img', {
         loading: 'lazy',
         alt: tile.getAttribute('aria-label') ?? '',
