@@ -1,9 +1,10 @@
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { HOUR_MS } from '../../../src/domain/dates';
+import { AppError } from '../../../src/domain/errors';
 import { idSchema } from '../../../src/domain/schemas';
 import type { ServerContext } from '../core/context';
-import { parseDocument } from '../core/documents';
+import { requireDocument } from '../core/documents';
 import { hashText } from '../core/hashing';
 
 export const LINKS_COLLECTION = 'invitationLinks';
@@ -34,7 +35,11 @@ export function createLinkRecord(
     : link;
 }
 
-export async function findLink(context: ServerContext, token: string): Promise<LinkRecord | null> {
-  const link = parseDocument(await getLinkReference(context, token).get(), linkRecordSchema);
-  return link?.expiresAt && link.expiresAt.toMillis() < context.now ? null : link;
+/** Throws `notFound` for an unknown, revoked or expired link. */
+export async function requireLink(context: ServerContext, token: string): Promise<LinkRecord> {
+  const link = requireDocument(await getLinkReference(context, token).get(), linkRecordSchema);
+  if (link.expiresAt && link.expiresAt.toMillis() < context.now) {
+    throw new AppError('notFound');
+  }
+  return link;
 }

@@ -16,7 +16,7 @@ import { sendNotification, type NotificationEvent } from '../notifications/sendN
 import { getProject, listEntities } from '../project/access';
 import { resolveGuest } from './guests';
 import { findInvitation } from './invitationRecord';
-import { findLink } from './linkRecord';
+import type { LinkRecord } from './linkRecord';
 
 /** What one link gives one device access to. */
 export type Visit = {
@@ -33,16 +33,12 @@ export type Visit = {
   isRsvpOpen: boolean;
 };
 
-/** Throws `notFound` for an unknown, revoked or expired link, and for that of a deleted guest. */
+/** Throws `notFound` when the project or the guest of `link` has been deleted. */
 export async function loadVisit(
   context: ServerContext,
-  token: string,
+  link: LinkRecord,
   deviceId: string,
 ): Promise<Visit> {
-  const link = await findLink(context, token);
-  if (!link) {
-    throw new AppError('notFound');
-  }
   const [project, invitation, ceremonies, guest] = await Promise.all([
     getProject(context, link.projectId),
     findInvitation(context, link.projectId),
@@ -55,7 +51,7 @@ export async function loadVisit(
     throw new AppError('notFound');
   }
   return {
-    token,
+    token: link.token,
     deviceKey: hashText(`${project.id}/${deviceId}`),
     project,
     content,

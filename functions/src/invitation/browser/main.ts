@@ -8,6 +8,7 @@ import {
 import { enableUploadForm } from './uploads';
 import { enableViewer } from './viewer';
 
+window.addEventListener('load', () => document.documentElement.classList.add('is-loaded'));
 document.querySelectorAll<HTMLImageElement>('#cover-photo').forEach(loadFullCoverPhoto);
 document.querySelectorAll<HTMLElement>('#countdown').forEach(startCountdown);
 document.querySelectorAll<HTMLElement>('[data-copy]').forEach(enableCopyButton);

@@ -22,7 +22,7 @@ import {
 import { renderClosing, renderFamilies } from './families';
 import { renderGiftSection } from './gift';
 import { renderRsvpSection, type RsvpData } from './rsvp';
-import { createFontDelayStyles } from './styles/stylesheet';
+import { createFirstVisitStyles } from './styles/firstVisit';
 import { renderWishesSection } from './wishes';
 
 type CardData = RsvpData & {
@@ -33,9 +33,6 @@ type CardData = RsvpData & {
   /** By ceremony id. */
   tableLabels: Map<string, string>;
 };
-
-const FIRST_FRAME_MS = 16;
-const COVER_DOWNLOAD_MS = 250;
 
 export function renderCardPage(page: PageContext, data: CardData): Html {
   const { t, content } = page;
@@ -55,14 +52,9 @@ export function renderCardPage(page: PageContext, data: CardData): Html {
       </div>
       ${music.map(track => renderMusicButton(page, track))}
     </main>`,
-    html`${renderLinkPreview(page)} ${page.isFirstVisit && renderFontDelay(page)}`,
+    html`${renderLinkPreview(page)}
+    ${page.isFirstVisit && raw(`<style>${createFirstVisitStyles(content)}</style>`)}`,
   );
-}
-
-/** The fonts wait for the first paint, and leave the connection to the cover photo if there is one. */
-function renderFontDelay({ content }: PageContext): Html {
-  const delayMs = content.media.cover.length > 0 ? COVER_DOWNLOAD_MS : FIRST_FRAME_MS;
-  return raw(`<style>${createFontDelayStyles(content, delayMs)}</style>`);
 }
 
 function renderMusicButton({ t }: PageContext, track: MediaView): Html {

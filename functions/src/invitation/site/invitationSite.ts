@@ -8,7 +8,7 @@ import { sendCalendarFile, sendCoverPhoto, sendGiftImage, sendGiftQrCode } from 
 import { receiveReply, receiveWish } from './formRoutes';
 import {
   getLanguage,
-  loadPageContext,
+  providePageContext,
   type SiteEnvironment,
   type SiteRequest,
 } from './pageContext';
@@ -36,8 +36,9 @@ export const invitationSite = new Hono<SiteEnvironment>({ strict: false })
     http.header('X-Robots-Tag', 'noindex');
     await next();
   })
-  .use('/i/:token/*', loadPageContext)
+  // Precedes `providePageContext`, because the card loads its context in parallel with its wishes.
   .get('/i/:token', http => sendCardPage(http))
+  .use('/i/:token/*', providePageContext)
   .get('/i/:token/wishes', sendWishesPage)
   .get('/i/:token/album', sendAlbumPage)
   .get('/i/:token/cover', sendCoverPhoto)

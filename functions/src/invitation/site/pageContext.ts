@@ -8,6 +8,7 @@ import { getInvitationPath } from '../../../../src/domain/invitation/links';
 import { languageSchema, type Language } from '../../../../src/domain/schemas';
 import { getTranslator } from '../../../../src/i18n';
 import type { ServerContext } from '../../core/context';
+import { requireLink, type LinkRecord } from '../linkRecord';
 import type { PageContext } from '../page/elements';
 import { loadVisit } from '../visit';
 
@@ -22,16 +23,26 @@ export function getLanguage({ req }: SiteRequest): Language {
   return languageSchema.catch('vi').parse(req.query('lang'));
 }
 
+export function requireRequestedLink({ req, env }: SiteRequest): Promise<LinkRecord> {
+  return requireLink(env, req.param('token') ?? '');
+}
+
+export const providePageContext = createMiddleware<SiteEnvironment>(async (http, next) => {
+  http.set('page', await loadPageContext(http, await requireRequestedLink(http)));
+  await next();
+});
+
 /**
- * Resolves the link and the device. The app passes its device id in the `device` parameter; a
+ * Resolves the visit and the device. The app passes its device id in the `device` parameter; a
  * browser gets a cookie, and its forms repeat the id in case cookies are blocked.
  */
-export const loadPageContext = createMiddleware<SiteEnvironment>(async (http, next) => {
+export async function loadPageContext(http: SiteRequest, link: LinkRecord): Promise<PageContext> {
   const { req, env: context } = http;
   const appDeviceId = req.query('device');
-  const knownDeviceId = appDeviceId || getCookie(http, DEVICE_COOKIE);
-  const deviceId = knownDeviceId || String((await req.parseBody()).deviceId || createId());
-  const visit = await loadVisit(context, req.param('token') ?? '', deviceId);
+  const knownDeviceId =
+    appDeviceId || getCookie(http, DEVICE_COOKIE) || (await req.parseBody()).deviceId;
+  const deviceId = String(knownDeviceId || createId());
+  const visit = await loadVisit(context, link, deviceId);
   if (visit.isPreview && req.method === 'POST') {
     throw new AppError('forbidden');
   }
@@ -51,7 +62,7 @@ export const loadPageContext = createMiddleware<SiteEnvironment>(async (http, ne
     ...(language !== 'vi' && { lang: language }),
     ...(appDeviceId && { device: appDeviceId }),
   };
-  http.set('page', {
+  return {
     ...visit,
     deviceId,
     language,
@@ -64,6 +75,5 @@ export const loadPageContext = createMiddleware<SiteEnvironment>(async (http, ne
       const search = new URLSearchParams({ ...keptQuery, ...query }).toString();
       return `${getInvitationPath(visit.token)}${subpath}${search && `?${search}`}`;
     },
-  });
-  await next();
-});
+  };
+}

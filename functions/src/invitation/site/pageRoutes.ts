@@ -9,7 +9,7 @@ import { renderWishesPage } from '../page/wishes';
 import { listOwnReplies } from '../replies';
 import { getTableLabels } from '../visit';
 import { listVisibleWishes } from '../wishes';
-import type { SiteRequest } from './pageContext';
+import { loadPageContext, requireRequestedLink, type SiteRequest } from './pageContext';
 
 const CONFIRMATION_LIFETIME_MS = 30_000;
 const CARD_WISH_COUNT = 4;
@@ -33,14 +33,16 @@ function getSavedFormId({ req, env }: SiteRequest): string | undefined {
 
 /** With `failure`, the page shows the refused form with its values and the reason. */
 export async function sendCardPage(http: SiteRequest, failure?: FormFailure): Promise<Response> {
-  const {
-    env: context,
-    var: { page },
-  } = http;
-  const [media, ownReplies, wishPage, albumItems, tableLabels] = await Promise.all([
+  const context = http.env;
+  const link = await requireRequestedLink(http);
+  const [page, wishPage] = await Promise.all([
+    loadPageContext(http, link),
+    listVisibleWishes(context, link.projectId, CARD_WISH_COUNT),
+  ]);
+  const mayHaveReplied = page.guest !== null || !page.isFirstVisit;
+  const [media, ownReplies, albumItems, tableLabels] = await Promise.all([
     getContentMediaViews(context, page.content),
-    listOwnReplies(context, page),
-    listVisibleWishes(context, page.project.id, CARD_WISH_COUNT),
+    mayHaveReplied ? listOwnReplies(context, page) : [],
     listGuestVisibleMedia(context, page.project, CARD_ALBUM_ITEM_COUNT),
     getTableLabels(context, page),
   ]);

@@ -33,7 +33,11 @@ export const baseStyles = css`
     min-height: 100vh;
     margin: auto;
     background: var(--background);
-    box-shadow: 0 0 80px var(--line);
+  }
+  @media (min-width: 481px) {
+    main {
+      box-shadow: 0 0 80px var(--line);
+    }
   }
   h1,
   h2,

@@ -7,16 +7,6 @@ export const sectionStyles = css`
     content-visibility: auto;
     contain-intrinsic-height: auto 160vh;
   }
-  /* The first section is always near the screen, so it skips the first frame instead. */
-  .card:not(:has(:target)) #inside {
-    animation: skip-layout 16ms;
-  }
-  @keyframes skip-layout {
-    from,
-    to {
-      content-visibility: hidden;
-    }
-  }
   #announcement {
     gap: 28px;
     padding-bottom: 16px;

@@ -33,13 +33,6 @@ export function createStylesheet(choice: ThemeChoice): string {
   ].join('');
 }
 
-/** Holds the system fonts for `delayMs`. A browser requests a web font only once it is in use. */
-export function createFontDelayStyles({ themeId }: ThemeChoice, delayMs: number): string {
-  const { nameTypeface, bodyTypeface } = THEMES[themeId];
-  const systemFonts = `--name-font:${WEB_FONTS[nameTypeface].fallback};--body-font:${WEB_FONTS[bodyTypeface].fallback}`;
-  return `@keyframes system-fonts{from,to{${systemFonts}}}html{animation:system-fonts ${delayMs}ms}`;
-}
-
 function getFontFamily(typeface: Typeface): string {
   return `card-${typeface},${WEB_FONTS[typeface].fallback}`;
 }
