@@ -6,9 +6,12 @@ import { createServerContext } from '../../dev/serverContext';
 import { getProject } from '../../functions/src/project/access';
 import { buildCreate, buildUpdate } from '../../src/domain/edits/mutations';
 import { THEMES } from '../../src/domain/invitation/themes';
-import { getWeddingAlbum } from '../../src/domain/media/album';
-import { addInvitedGuest, createPublishedWedding, editWedding } from '../support/invitations';
-import { listStoredDocuments } from '../support/storedData';
+import {
+  addInvitedGuest,
+  approveGuestUploads,
+  createPublishedWedding,
+  editWedding,
+} from '../support/invitations';
 import { chooseFiles, expect, fillField, pressButton, test } from './fixtures';
 import { sendReply } from './invitationPage';
 
@@ -213,11 +216,7 @@ test.describe('guest uploads', () => {
     await page.reload();
     await expect(page.getByRole('link', { name: 'Xem ảnh 1' })).toHaveCount(0);
 
-    const albumId = getWeddingAlbum(wedding.projectId).id;
-    const item = (await listStoredDocuments('albumItems')).find(
-      candidate => candidate.albumId === albumId,
-    );
-    await wedding.owner.call('album.approveItems', { albumId, mediaIds: [item.id] });
+    await approveGuestUploads(wedding);
     await page.reload();
 
     const photo = await page.request.get(

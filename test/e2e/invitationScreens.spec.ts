@@ -18,6 +18,8 @@ import {
   pressButton,
   test,
 } from './fixtures';
+import { continueToStep } from './invitationBuilder';
+import { sendWish } from './invitationPage';
 
 /** One second of silence: a WAV header for 8 kHz 8-bit mono, and its samples. */
 const MUSIC_FILE = {
@@ -31,11 +33,6 @@ const MUSIC_FILE = {
     Buffer.alloc(8_000, 128),
   ]),
 };
-
-async function continueToStep(page, title) {
-  await pressButton(page, 'Tiếp tục');
-  await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
-}
 
 async function downloadFile(page, buttonName) {
   const [download] = await Promise.all([
@@ -131,10 +128,7 @@ test('a wish reaches the couple live, and hiding it takes it off the card', asyn
   await expect(getText(page, 'Chưa có lời chúc')).toBeVisible();
   const guestPage = await openBrowser();
   await guestPage.goto(url);
-  await fillField(guestPage, 'Tên của bạn', 'Bác Hùng');
-  await fillField(guestPage, 'Lời chúc', 'Trăm năm hạnh phúc');
-  await pressButton(guestPage, 'Gửi lời chúc');
-  await expect(guestPage.getByRole('blockquote')).toContainText('Trăm năm hạnh phúc');
+  await sendWish(guestPage, 'Bác Hùng', 'Trăm năm hạnh phúc');
 
   await pressButton(page, 'Ẩn: Bác Hùng');
 

@@ -10,6 +10,7 @@ import { createServerContext } from '../../dev/serverContext';
 import { listEntities } from '../../functions/src/project/access';
 import { buildCreate } from '../../src/domain/edits/mutations';
 import { createId } from '../../src/domain/ids';
+import { getWeddingAlbum } from '../../src/domain/media/album';
 import { listStoredDocuments } from './storedData';
 
 /** A new owner and project. `url` is the general link of its published invitation. */
@@ -68,6 +69,12 @@ export function postReply(
     },
     overrides,
   );
+}
+
+export async function approveGuestUploads({ owner, projectId }) {
+  const albumId = getWeddingAlbum(projectId).id;
+  const items = (await listStoredDocuments('albumItems')).filter(item => item.albumId === albumId);
+  await owner.call('album.approveItems', { albumId, mediaIds: items.map(({ id }) => id) });
 }
 
 export async function getPageHtml(url) {

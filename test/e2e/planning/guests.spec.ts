@@ -1,23 +1,6 @@
-import {
-  chooseFiles,
-  expect,
-  fillField,
-  getButton,
-  getSheet,
-  pressButton,
-  test,
-} from '../fixtures';
+import { expect, fillField, getButton, getSheet, pressButton, test } from '../fixtures';
+import { chooseMenuAction, previewGuestFile } from './guestList';
 import { createWedding, getRow } from './wedding';
-
-async function chooseMenuAction(page, label) {
-  await pressButton(page, 'Nhập, xuất và chọn nhiều');
-  await pressButton(getSheet(page), label);
-}
-
-async function previewFile(page, filePath) {
-  await chooseMenuAction(page, 'Nhập danh sách');
-  await chooseFiles(page, () => pressButton(page, 'Chọn tệp'), filePath);
-}
 
 test('an imported list can be exported and imported again without doubling anyone', async ({
   openApp,
@@ -31,7 +14,7 @@ test('an imported list can be exported and imported again without doubling anyon
   });
   const page = await openApp(wedding.owner, `${wedding.path}/guests`);
 
-  await previewFile(page, 'test/cases/guest-lists/sheet-per-side.xlsx');
+  await previewGuestFile(page, 'test/cases/guest-lists/sheet-per-side.xlsx');
   await page.getByRole('checkbox', { name: 'Vu quy' }).click();
   await pressButton(page, 'Nhập 6 khách');
   await expect(getRow(page, 'Nguyễn Văn Hùng')).toHaveCount(2);
@@ -39,7 +22,7 @@ test('an imported list can be exported and imported again without doubling anyon
     page.waitForEvent('download'),
     chooseMenuAction(page, 'Xuất tệp Excel'),
   ]);
-  await previewFile(page, await download.path());
+  await previewGuestFile(page, await download.path());
 
   await expect(page.getByRole('tab', { name: 'Trùng 6' })).toBeVisible();
   await expect(getButton(page, 'Nhập 0 khách')).toBeDisabled();
