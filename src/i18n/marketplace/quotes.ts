@@ -14,7 +14,7 @@ export const quote = {
     en: 'Ask a vendor for a quote, and it appears here.',
   },
   inbox: { vi: 'Yêu cầu báo giá', en: 'Quote requests' },
-  emptyInboxTitle: { vi: 'Không có yêu cầu nào ở mục này', en: 'No requests here' },
+  emptyInboxTitle: { vi: 'Chưa có yêu cầu nào', en: 'No requests here' },
   emptyInboxMessage: {
     vi: 'Bạn sẽ được báo khi có cặp đôi hỏi giá hoặc chốt báo giá.',
     en: 'You are notified when a couple asks for a quote or accepts one.',
@@ -30,7 +30,11 @@ export const quote = {
     en: 'For the whole request. It cannot change once accepted.',
   },
   message: { vi: 'Lời nhắn', en: 'Message' },
-  waiting: {
+  vendorNextStep: {
+    vi: 'Khách đang chờ bạn báo giá.',
+    en: 'The couple is waiting for your quote.',
+  },
+  coupleNextStep: {
     vi: 'Bạn sẽ nhận thông báo khi nhà cung cấp trả lời.',
     en: 'You will be notified when the vendor answers.',
   },
@@ -52,7 +56,7 @@ export const quote = {
   },
   openChat: { vi: 'Nhắn tin', en: 'Chat' },
   chatHint: {
-    vi: 'Khi bạn vào cuộc trò chuyện, bên kia sẽ thấy tên bạn.',
+    vi: 'Bên kia sẽ thấy tên bạn trong cuộc trò chuyện.',
     en: 'The other side sees your name once you join the chat.',
   },
   answerHint: {

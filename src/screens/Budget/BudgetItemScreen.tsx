@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -45,6 +46,7 @@ function BudgetItemDetail({
   if (!item) {
     return <UnavailableScreen title={t('budget.title')} />;
   }
+  const { quoteId } = item;
   const editButton = (
     <IconButton
       variant="outlined"
@@ -68,6 +70,14 @@ function BudgetItemDetail({
           <Section title={t('budget.vendor')}>
             <VendorRow projectId={projectId} vendor={vendor} isEditable={isEditable} />
           </Section>
+        )}
+        {quoteId !== null && (
+          <Button
+            variant="secondary"
+            isCompact
+            label={t('chat.viewQuote')}
+            onPress={() => navigation.navigate('Quote', { quoteId })}
+          />
         )}
         <Section title={t('budget.payments')}>
           {payments.length === 0 && (

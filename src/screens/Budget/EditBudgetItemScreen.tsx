@@ -6,6 +6,7 @@ import { FormSelectField } from '../../components/form/SelectField';
 import { FormSuggestionField } from '../../components/form/SuggestionField';
 import { FormTextField } from '../../components/form/TextField';
 import { useZodForm } from '../../components/form/useZodForm';
+import { Notice } from '../../components/Notice';
 import { sortVendors } from '../../domain/planning/budget';
 import { budgetItemFieldsSchema } from '../../domain/project/budget';
 import {
@@ -14,6 +15,7 @@ import {
 } from '../../features/project/createProjectScreen';
 import { EntityFormScreen } from '../../features/project/EntityFormScreen';
 import { useEntityEditor } from '../../features/project/useEntityEditor';
+import { formatVnd } from '../../i18n/formatting';
 import { getSideOptions } from '../../i18n/planning/labels';
 import { useEntities } from '../../store/projectHooks';
 
@@ -81,13 +83,21 @@ function EditBudgetItem({ route, project }: ProjectScreenProps<'EditBudgetItem'>
         label={t('budget.estimated')}
         emptyValue={0}
       />
-      <FormMoneyField
-        control={control}
-        name="actual"
-        label={t('budget.actual')}
-        hint={t('budget.actualHint')}
-        emptyValue={0}
-      />
+      {editor.original?.quoteId ? (
+        <Notice
+          tone="neutral"
+          title={`${t('budget.actual')}: ${formatVnd(editor.original.actual)}`}
+          message={t('errors.quoteAmountFixed')}
+        />
+      ) : (
+        <FormMoneyField
+          control={control}
+          name="actual"
+          label={t('budget.actual')}
+          hint={t('budget.actualHint')}
+          emptyValue={0}
+        />
+      )}
       <FormSelectField
         control={control}
         name="payer"

@@ -19,10 +19,11 @@ type VendorRowProps = { projectId: string; vendor: Vendor; isEditable: boolean }
 export function VendorRow({ projectId, vendor, isEditable }: VendorRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { pageId } = vendor;
   const phone = toE164(vendor.contact);
   const details = joinDetails(
     vendor.service,
-    vendor.pageId && t('projectVendors.onApp'),
+    pageId && t('projectVendors.onApp'),
     vendor.contact,
     vendor.note,
   );
@@ -50,14 +51,24 @@ export function VendorRow({ projectId, vendor, isEditable }: VendorRowProps): Re
           : undefined
       }
       actions={
-        phone !== null && (
-          <IconButton
-            variant="outlined"
-            icon={Phone}
-            label={t('guests.call', { phone: formatPhone(phone) })}
-            onPress={() => Linking.openURL(`tel:${phone}`)}
-          />
-        )
+        <>
+          {pageId !== null && (
+            <IconButton
+              variant="outlined"
+              icon={Store}
+              label={t('vendor.openPage', { name: vendor.name })}
+              onPress={() => navigation.navigate('Page', { pageId })}
+            />
+          )}
+          {phone !== null && (
+            <IconButton
+              variant="outlined"
+              icon={Phone}
+              label={t('guests.call', { phone: formatPhone(phone) })}
+              onPress={() => Linking.openURL(`tel:${phone}`)}
+            />
+          )}
+        </>
       }
     />
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Segments } from '../../components/Segments';
+import { VendorDirectory } from '../../features/marketplace/VendorDirectory';
 import { SearchButton } from '../../features/tabs/SearchButton';
 import { TabScreen } from '../../features/tabs/TabScreen';
 import { GroupDirectory, PageDirectory } from './ChannelDirectory';
@@ -9,6 +10,7 @@ import { GroupDirectory, PageDirectory } from './ChannelDirectory';
 const SEGMENTS = [
   { value: 'groups', labelKey: 'group.listTitle', Body: GroupDirectory },
   { value: 'pages', labelKey: 'page.listTitle', Body: PageDirectory },
+  { value: 'vendors', labelKey: 'marketplace.segment', Body: VendorDirectory },
 ] as const;
 
 export function DiscoverScreen(): ReactElement {

@@ -5,9 +5,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
 import { LoadableView } from '../../components/LoadableView';
 import { Screen } from '../../components/Screen';
 import type { PageView } from '../../domain/community/channel';
+import { OpenComparisonButton } from '../../features/marketplace/ComparisonButtons';
+import { SaveButton } from '../../features/marketplace/SaveButton';
 import { ComposerPrompt } from '../../features/posts/ComposerPrompt';
 import { SourcePostList } from '../../features/posts/PostList';
 import { SafetyMenu } from '../../features/safety/SafetyMenu';
@@ -16,6 +19,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useOperationQuery } from '../../store/useOperationQuery';
 import { ChannelHero } from './ChannelHero';
+import { VendorButton, VendorSections } from './VendorSections';
 
 export function PageScreen({ route }: ScreenProps<'Page'>): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +35,7 @@ export function PageScreen({ route }: ScreenProps<'Page'>): ReactElement {
           />
         )}
       </LoadableView>
+      {loadable.data?.isVendor && <OpenComparisonButton />}
     </Screen>
   );
 }
@@ -38,21 +43,34 @@ export function PageScreen({ route }: ScreenProps<'Page'>): ReactElement {
 function PageHeader({ page }: { page: PageView }): ReactElement {
   const { t } = useTranslation();
   const callOperation = useCallOperation();
-  const { id: pageId, isFollowed } = page;
+  const { id: pageId, isFollowed, isVendor } = page;
+  const vendor = useOperationQuery('vendor.get', isVendor ? { pageId } : null);
   const details = compact([
-    page.isVendor && t('page.vendor'),
+    isVendor && t('page.vendor'),
     t('page.followerCount', { count: page.followerCount }),
   ]);
 
   return (
     <>
       <ChannelHero channel={page} caption={details.join(' · ')} />
-      <Button
-        variant={isFollowed ? 'neutral' : 'primary'}
-        isCompact
-        label={t(isFollowed ? 'page.unfollow' : 'page.follow')}
-        onPress={() => callOperation('page.setFollow', { pageId, isFollowed: !isFollowed })}
-      />
+      <Row>
+        {isVendor && <VendorButton page={page} />}
+        <Button
+          variant={isFollowed || isVendor ? 'neutral' : 'primary'}
+          isCompact
+          isFlexible={!isVendor}
+          label={t(isFollowed ? 'page.unfollow' : 'page.follow')}
+          onPress={() => callOperation('page.setFollow', { pageId, isFollowed: !isFollowed })}
+        />
+        {isVendor && !page.adminRole && (
+          <SaveButton targetType="page" targetId={pageId} label={page.name} />
+        )}
+      </Row>
+      {isVendor && (
+        <LoadableView loadable={vendor}>
+          {detail => <VendorSections vendor={detail} />}
+        </LoadableView>
+      )}
       {page.adminRole && (
         <ComposerPrompt label={t('composer.pagePrompt')} destination={{ pageId }} />
       )}
