@@ -45,7 +45,7 @@ test('a package that a vendor lists becomes a line in the budget of a couple', a
     await pressButton(vendorPage, 'Lưu');
     await addPackage(vendorPage, 'Gói Bạc', '9tr', '- Hai thợ chụp');
     await addPackage(vendorPage, 'Gói Vàng', '18tr', 'hai thợ chụp\nFlycam');
-    await pressButton(vendorPage, 'Yêu cầu báo giá');
+    await pressButton(vendorPage, 'Hộp thư báo giá');
   });
 
   await test.step('the couple finds, saves and compares them', async () => {

@@ -46,7 +46,13 @@ export async function addChatMember(
       link: getQuoteLink(quote.id),
       users: [],
     });
-  writeConversation(context, transaction, addMember(conversation, context.user));
+  const { id: userId, displayName } = context.user;
+  // Messages sent before the user joined count as unread.
+  const members = {
+    [userId]: { displayName, unreadCount: conversation.messageCount },
+    ...conversation.members,
+  };
+  writeConversation(context, transaction, addMember({ ...conversation, members }, context.user));
 }
 
 /**

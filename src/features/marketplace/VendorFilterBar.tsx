@@ -16,6 +16,13 @@ export function VendorFilterBar({ filter, onChange }: VendorFilterBarProps): Rea
   const { t } = useTranslation();
   return (
     <ChipBar>
+      <Chip
+        role="checkbox"
+        icon={Tag}
+        label={t('marketplace.hasOffer')}
+        isSelected={filter.hasOffer}
+        onPress={() => onChange({ ...filter, hasOffer: !filter.hasOffer })}
+      />
       <FilterChip
         title={t('marketplace.service')}
         options={topicSchema.options.map(value => ({ value, label: t(`topic.${value}`) }))}
@@ -36,13 +43,6 @@ export function VendorFilterBar({ filter, onChange }: VendorFilterBarProps): Rea
         }))}
         value={filter.priceRange}
         onChange={priceRange => onChange({ ...filter, priceRange })}
-      />
-      <Chip
-        role="checkbox"
-        icon={Tag}
-        label={t('marketplace.hasOffer')}
-        isSelected={filter.hasOffer}
-        onPress={() => onChange({ ...filter, hasOffer: !filter.hasOffer })}
       />
     </ChipBar>
   );

@@ -13,7 +13,7 @@ export const quote = {
     vi: 'Hỏi giá một nhà cung cấp, báo giá sẽ hiện ở đây.',
     en: 'Ask a vendor for a quote, and it appears here.',
   },
-  inbox: { vi: 'Yêu cầu báo giá', en: 'Quote requests' },
+  inbox: { vi: 'Hộp thư báo giá', en: 'Quote requests' },
   emptyInboxTitle: { vi: 'Chưa có yêu cầu nào', en: 'No requests here' },
   emptyInboxMessage: {
     vi: 'Bạn sẽ được báo khi có cặp đôi hỏi giá hoặc chốt báo giá.',

@@ -6,7 +6,7 @@ export const marketplace = {
   service: { vi: 'Loại dịch vụ', en: 'Service' },
   province: { vi: 'Tỉnh, thành', en: 'Province' },
   price: { vi: 'Mức giá', en: 'Price' },
-  hasOffer: { vi: 'Đang ưu đãi', en: 'On offer' },
+  hasOffer: { vi: 'Ưu đãi', en: 'On offer' },
   clearFilters: { vi: 'Bỏ bộ lọc', en: 'Clear filters' },
   emptyTitle: { vi: 'Chưa thấy nhà cung cấp nào', en: 'No vendors found' },
   emptyMessage: {

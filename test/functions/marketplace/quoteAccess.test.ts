@@ -99,6 +99,20 @@ test.each([
   expect((await getQuoteChat()).memberIds.sort()).toEqual([couple.id, vendor.id].sort());
 });
 
+test('an admin who answers has the earlier messages of the chat as unread', async () => {
+  quoteId = await createQuote(parties);
+  const { conversationId } = await couple.call('quote.joinChat', { quoteId });
+  await couple.call('chat.sendMessage', {
+    conversationId,
+    messageId: 'first',
+    text: 'Chào shop',
+    mediaIds: [],
+  });
+
+  await vendor.call('quote.answer', { quoteId, amount: AMOUNT });
+  expect((await getQuoteChat()).members[vendor.id].unreadCount).toBe(1);
+});
+
 test('losing the admin role removes a user from the chat', async () => {
   await makeFriends(vendor, otherUser);
   await vendor.call('page.setAdmin', { pageId, userId: otherUser.id, isAdmin: true });
