@@ -3,7 +3,12 @@ import type { Mutation } from '../edits/edit';
 import { buildDelete, buildUpdate } from '../edits/mutations';
 import type { ProjectDraft } from '../edits/ProjectDraft';
 import { AppError } from '../errors';
-import { checkPaymentItem, deleteItemPayments, detachDeletedVendor } from './budgetRules';
+import {
+  checkAcceptedAmount,
+  checkPaymentItem,
+  deleteItemPayments,
+  detachDeletedVendor,
+} from './budgetRules';
 import type { CollectionName, Entity } from './collections';
 import { createMergedGuestRule, transferGuestRecords } from './deskRules';
 import { checkGuestSeats, checkTableChange } from './seatingRules';
@@ -24,7 +29,7 @@ const ENTITY_RULES: { [Name in CollectionName]?: EntityRule<Name>[] } = {
   ceremonies: [checkCeremonyDeletion],
   guests: [checkGuestSeats, transferLinkHashes, transferGuestRecords],
   tables: [checkTableChange],
-  budgetItems: [deleteItemPayments],
+  budgetItems: [checkAcceptedAmount, deleteItemPayments],
   payments: [checkPaymentItem],
   vendors: [detachDeletedVendor],
   arrivals: [createMergedGuestRule('arrivals')],

@@ -7,8 +7,7 @@ import { Button } from '../../components/Button';
 import { FloatingButton } from '../../components/FloatingButton';
 import { toggleComparedId } from '../../domain/marketplace/comparison';
 import type { ServicePackage } from '../../domain/marketplace/servicePackage';
-import { setComparedIds } from '../../store/comparisonSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useComparedIds } from './useComparedIds';
 
 export function CompareButton({
   servicePackage: { id, name },
@@ -16,8 +15,7 @@ export function CompareButton({
   servicePackage: ServicePackage;
 }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { packageIds } = useAppSelector(state => state.comparison);
+  const [packageIds, setComparedIds] = useComparedIds();
   const isCompared = packageIds.includes(id);
   const label = t(isCompared ? 'comparison.remove' : 'comparison.add');
   return (
@@ -28,7 +26,7 @@ export function CompareButton({
       icon={isCompared ? Check : Scale}
       label={label}
       accessibilityLabel={`${label}: ${name}`}
-      onPress={() => dispatch(setComparedIds(toggleComparedId(packageIds, id)))}
+      onPress={() => setComparedIds(toggleComparedId(packageIds, id))}
     />
   );
 }
@@ -37,7 +35,7 @@ export function CompareButton({
 export function OpenComparisonButton(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { packageIds } = useAppSelector(state => state.comparison);
+  const [packageIds] = useComparedIds();
   return packageIds.length > 0 ? (
     <FloatingButton
       icon={Scale}

@@ -8,9 +8,8 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { MAX_COMPARED_PACKAGES, MIN_COMPARED_PACKAGES } from '../../domain/marketplace/comparison';
 import { BrowseVendorsButton } from '../../features/marketplace/BrowseVendorsButton';
+import { useComparedIds } from '../../features/marketplace/useComparedIds';
 import type { ScreenProps } from '../../navigation/types';
-import { setComparedIds } from '../../store/comparisonSlice';
-import { useAppDispatch } from '../../store/hooks';
 import { useOperationQuery } from '../../store/useOperationQuery';
 import { ComparisonTable } from './ComparisonTable';
 
@@ -19,13 +18,13 @@ export function ComparePackagesScreen({
   route,
 }: ScreenProps<'ComparePackages'>): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const [, setComparedIds] = useComparedIds();
   const packageIds = compact(route.params?.packageIds?.split(',', MAX_COMPARED_PACKAGES) ?? []);
   const loadable = useOperationQuery('package.list', { packageIds });
   const availableIds = loadable.data?.map(({ id }) => id) ?? packageIds;
 
   function changeSelection(selectedIds: string[]): void {
-    dispatch(setComparedIds(selectedIds));
+    setComparedIds(selectedIds);
     navigation.setParams({ packageIds: selectedIds.join(',') });
   }
 
