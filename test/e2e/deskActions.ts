@@ -27,6 +27,7 @@ export async function recordGift(page, query, value, kind = 'Tiền mặt') {
   await page.keyboard.press('Enter');
   if (kind !== 'Tiền mặt') {
     await page.getByRole('tab', { name: kind }).click();
+    await page.getByRole('textbox').first().focus();
   }
   await page.keyboard.type(value);
   await page.keyboard.press('Enter');

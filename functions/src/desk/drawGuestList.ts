@@ -48,8 +48,6 @@ export async function drawGuestList(
   pages.forEach((pageRows, pageIndex) => {
     const page = document.addPage(PageSizes.A4);
     const text = joinDetails(title, `${pageIndex + 1}/${pages.length}`);
-    // Without a page font, each drawText call adds another font entry to the page's resources.
-    page.setFont(font);
     drawCenteredText(
       page,
       [{ text, font, size: 14, color: PRINT_COLORS.text, isSingleLine: true }],

@@ -1,8 +1,10 @@
 import type { Desk } from './useDesk';
 
+export type CheckInResult = { name: string; count: number };
+
 export type ArrivalSheetProps = {
   desk: Desk;
-  onCheckedIn(): void;
+  onCheckedIn(result: CheckInResult): void;
   onChooseTable(guestId: string): void;
   onDismiss(): void;
 };

@@ -9,12 +9,12 @@ import { StepperField } from '../../components/form/StepperField';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { showToast } from '../../components/toasts';
 import { useMountedSheet } from '../../components/useMountedSheet';
 import { colors, radii, spacing } from '../../constants/theme';
 import { buildCheckIn } from '../../domain/desk/arrivals';
 import { getAddressedName } from '../../domain/invitation/invitation';
 import { LIMITS } from '../../domain/limits';
+import { buildAttendanceUpdate } from '../../domain/planning/guestMutations';
 import type { GuestSummary } from '../../domain/project/guest';
 import { needsSeats } from '../../domain/project/seatingRules';
 import { describeExpectedParty } from '../../i18n/desk/labels';
@@ -44,21 +44,30 @@ export function CheckInSheet({
   const [totalCount, setTotalCount] = useState(arrivedCount || (attendance?.headcount ?? 1));
   const name = getAddressedName(guest);
   const hasArrived = arrivedCount > 0;
-  const needsTable = desk.hasTables && !table && attendance !== undefined && needsSeats(attendance);
+  const needsTable =
+    desk.hasTables && !table && !desk.deletedGuests.some(({ id }) => id === guest.id);
   const times = uniq(arrivals.map(({ createdAt }) => formatTime(createdAt)))
     .sort()
     .join(', ');
 
   async function saveCheckIn(): Promise<void> {
     await saveEdit(...buildCheckIn(guest, desk.ceremonyId, arrivals, totalCount));
-    showToast(
-      t(totalCount > 0 ? 'desk.checkedIn' : 'desk.checkInCancelled', { name, count: totalCount }),
-    );
-    onCheckedIn();
+    onCheckedIn({ name, count: totalCount });
     sheetProps.onClose();
   }
 
   async function saveAndChooseTable(): Promise<void> {
+    const listedGuest = desk.guests.find(({ id }) => id === guest.id);
+    // A party that had declined or was not invited can be seated only once it is attending.
+    if (listedGuest && !(attendance && needsSeats(attendance))) {
+      await saveEdit(
+        buildAttendanceUpdate(listedGuest, desk.ceremonyId, {
+          isInvited: true,
+          rsvp: 'yes',
+          headcount: totalCount,
+        }),
+      );
+    }
     await saveCheckIn();
     closeAndRun(() => onChooseTable(guest.id));
   }

@@ -2,9 +2,12 @@ import { partition } from 'es-toolkit';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
 import { ItemList } from '../../components/ItemList';
+import { Column } from '../../components/Layout';
 import { SearchField } from '../../components/SearchField';
 import { Segments } from '../../components/Segments';
 import type { GuestSummary } from '../../domain/project/guest';
@@ -54,11 +57,18 @@ export function DeskPartyList({
     return (
       <PartyRow
         guest={guest}
-        detail={joinDetails(describeExpectedParty(attendance, t), table?.label)}
+        detail={describeExpectedParty(attendance, t)}
         trailing={
-          arrivedCount > 0 ? (
-            <Badge tone="success" label={joinDetails(t('desk.arrived'), String(arrivedCount))} />
-          ) : undefined
+          <Column gap="xs" style={styles.status}>
+            {table && (
+              <AppText variant="label" numberOfLines={2}>
+                {table.label}
+              </AppText>
+            )}
+            {arrivedCount > 0 && (
+              <Badge tone="success" label={joinDetails(t('desk.arrived'), String(arrivedCount))} />
+            )}
+          </Column>
         }
         onPress={() => onPick(guest)}
       />
@@ -100,3 +110,5 @@ export function DeskPartyList({
     />
   );
 }
+
+const styles = StyleSheet.create({ status: { maxWidth: '35%', alignItems: 'flex-end' } });

@@ -1,10 +1,11 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { MenuButton } from '../../components/MenuButton';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useDevice } from '../../context/ServicesContext';
 import type { GuestSummary } from '../../domain/project/guest';
@@ -12,12 +13,14 @@ import { canEdit } from '../../domain/project/permissions';
 import { useCurrentCeremony } from '../../features/desk/useCurrentCeremony';
 import { usePrintActions } from '../../features/desk/usePrintActions';
 import { CeremonyPicker } from '../../features/guests/CeremonyPicker';
+import { useGuestCeremonies } from '../../features/guests/useGuestCeremonies';
 import {
   createProjectScreen,
   type ProjectScreenProps,
 } from '../../features/project/createProjectScreen';
 import { SyncBanner } from '../../features/project/SyncBanner';
 import { ArrivalProgress } from './ArrivalProgress';
+import type { CheckInResult } from './ArrivalSheetProps';
 import { DeskPartyList } from './DeskPartyList';
 import { DeskSheets, type DeskSheet } from './DeskSheets';
 import { InvitationScanner } from './InvitationScanner';
@@ -28,12 +31,15 @@ export const DeskScreen = createProjectScreen(ReceptionDesk);
 function ReceptionDesk({ project, member }: ProjectScreenProps<'Desk'>): ReactElement {
   const { t } = useTranslation();
   const { requestCameraPermission } = useDevice();
-  const { ceremonies, ceremonyId, setCeremonyId } = useCurrentCeremony(project.id);
+  const ceremonies = useGuestCeremonies(project.id);
+  const { ceremonyId, setCeremonyId } = useCurrentCeremony(ceremonies);
   const desk = useDesk(project.id, ceremonyId);
   const printActions = usePrintActions(project.id, ceremonyId);
   const [query, setQuery] = useState('');
   const [isScanning, setIsScanning] = useState(false);
   const [sheet, setSheet] = useState<DeskSheet | null>(null);
+  // Not a toast, which would cover the search field while the next guest waits.
+  const [confirmation, setConfirmation] = useState('');
   const isEditable = canEdit(member, 'planning');
 
   async function startScanning(): Promise<void> {
@@ -46,8 +52,16 @@ function ReceptionDesk({ project, member }: ProjectScreenProps<'Desk'>): ReactEl
     setSheet({ type: 'checkIn', guest });
   }
 
+  function finishCheckIn(result: CheckInResult): void {
+    const message = t(result.count > 0 ? 'desk.checkedIn' : 'desk.checkInCancelled', result);
+    AccessibilityInfo.announceForAccessibility(message);
+    setConfirmation(message);
+    setQuery('');
+  }
+
   const summary = (
     <>
+      {confirmation !== '' && <Notice tone="success" message={confirmation} />}
       <SyncBanner />
       <CeremonyPicker ceremonies={ceremonies} value={ceremonyId} onChange={setCeremonyId} />
       <ArrivalProgress desk={desk} />
@@ -106,7 +120,7 @@ function ReceptionDesk({ project, member }: ProjectScreenProps<'Desk'>): ReactEl
           sheet={sheet}
           isEditable={isEditable}
           onChange={setSheet}
-          onCheckedIn={() => setQuery('')}
+          onCheckedIn={finishCheckIn}
         />
       )}
     </Screen>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { getAttendance, type GuestSummary } from '../../domain/project/guest';
 import { SeatPartySheet } from '../../features/guests/SeatPartySheet';
+import type { CheckInResult } from './ArrivalSheetProps';
 import { CheckInSheet } from './CheckInSheet';
 import type { Desk } from './useDesk';
 import { WalkInSheet } from './WalkInSheet';
@@ -15,7 +16,7 @@ type DeskSheetsProps = {
   sheet: DeskSheet;
   isEditable: boolean;
   onChange(sheet: DeskSheet | null): void;
-  onCheckedIn(): void;
+  onCheckedIn(result: CheckInResult): void;
 };
 
 /** The desk's open sheet. iOS presents one at a time. */

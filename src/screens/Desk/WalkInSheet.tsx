@@ -7,7 +7,6 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { FormTextField } from '../../components/form/TextField';
 import { submitForm, useZodForm } from '../../components/form/useZodForm';
 import { Sheet } from '../../components/Sheet';
-import { showToast } from '../../components/toasts';
 import { useMountedSheet } from '../../components/useMountedSheet';
 import { buildWalkIn, walkInSchema, type WalkIn } from '../../domain/desk/arrivals';
 import { createId } from '../../domain/ids';
@@ -38,8 +37,7 @@ export function WalkInSheet({
 
   async function saveWalkIn(walkIn: WalkIn): Promise<void> {
     await saveEdit(...buildWalkIn(guestId, desk.ceremonyId, walkIn));
-    showToast(t('desk.checkedIn', { name: walkIn.name, count: walkIn.headcount }));
-    onCheckedIn();
+    onCheckedIn({ name: walkIn.name, count: walkIn.headcount });
     sheetProps.onClose();
   }
 

@@ -8,7 +8,12 @@ import type { ZodForm } from '../../components/form/useZodForm';
 import { Segments } from '../../components/Segments';
 import type { GiftValues } from '../../domain/desk/giftForm';
 import { parseGold } from '../../domain/desk/gold';
-import { giftKindSchema, isMoneyKind, type GiftFields } from '../../domain/project/gift';
+import {
+  giftKindSchema,
+  isMoneyKind,
+  type GiftFields,
+  type GiftKind,
+} from '../../domain/project/gift';
 import { describeGold } from '../../i18n/desk/labels';
 import { getSideOptions } from '../../i18n/planning/labels';
 
@@ -19,18 +24,27 @@ type GiftValueFieldsProps = {
 };
 
 export function GiftValueFields({
-  form: { control },
+  form: { control, getValues, setValue },
   mainInputProps,
 }: GiftValueFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
   const goldHundredths = parseGold(useWatch({ control, name: 'goldText' }));
+
+  function changeKind(newKind: GiftKind): void {
+    // The amount field loses its text when it unmounts, so an unreadable amount could not be shown again.
+    if (Number.isNaN(getValues('amount'))) {
+      setValue('amount', 0);
+    }
+    setKind(newKind);
+  }
+
   return (
     <>
       <Segments
         options={giftKindSchema.options.map(value => ({ value, label: t(`giftKind.${value}`) }))}
         value={kind}
-        onChange={setKind}
+        onChange={changeKind}
       />
       {isMoneyKind(kind) && (
         <FormMoneyField

@@ -22,6 +22,7 @@ import { SyncBanner } from '../../features/project/SyncBanner';
 import { UnavailableScreen } from '../../features/project/UnavailableScreen';
 import { describeGiftValue } from '../../i18n/desk/labels';
 import { describeGuestContact } from '../../i18n/planning/labels';
+import { useCeremonies } from '../../store/projectHooks';
 import { NewGiftForm } from './NewGiftForm';
 import { useGiftEntry } from './useGiftEntry';
 
@@ -34,7 +35,8 @@ function RecordGifts({
   member,
 }: ProjectScreenProps<'RecordGifts'>): ReactElement {
   const { t } = useTranslation();
-  const { ceremonies, ceremonyId, setCeremonyId } = useCurrentCeremony(projectId);
+  const ceremonies = useCeremonies(projectId);
+  const { ceremonyId, setCeremonyId } = useCurrentCeremony(ceremonies);
   const entry = useGiftEntry(projectId);
   const { giver, lastGift, typedName } = entry;
 
