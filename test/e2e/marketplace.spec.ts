@@ -33,10 +33,7 @@ test('a package that a vendor lists becomes a line in the budget of a couple', a
   ]);
   const uniqueWord = createId();
   const pageId = await createPage(vendor, { name: `Mộc ${uniqueWord}` });
-  const [vendorPage, couplePage] = await Promise.all([
-    openApp(vendor, `/pages/${pageId}`),
-    openApp(couple, '/discover'),
-  ]);
+  const vendorPage = await openApp(vendor, `/pages/${pageId}`);
 
   await test.step('the Page becomes a vendor and lists packages', async () => {
     await pressButton(vendorPage, `Tùy chọn: Mộc ${uniqueWord}`);
@@ -48,6 +45,7 @@ test('a package that a vendor lists becomes a line in the budget of a couple', a
     await pressButton(vendorPage, 'Hộp thư báo giá');
   });
 
+  const couplePage = await openApp(couple, '/discover');
   await test.step('the couple finds, saves and compares them', async () => {
     await couplePage.getByRole('tab', { name: 'Dịch vụ' }).click();
     await couplePage.getByRole('searchbox').fill(`moc ${uniqueWord}`);
