@@ -7,6 +7,8 @@ const createNodeProject = name => ({
 });
 
 module.exports = {
+  // The default leaves one of two cores idle.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     createNodeProject('domain'),

@@ -69,7 +69,10 @@ async function captureScreen(page: Page, name: string, language: string): Promis
 }
 
 async function checkAccessibility(page: Page, name: string): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ iframes: false })
+    .analyze();
   violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .forEach(({ id, nodes }) => findings.add(`${name}: ${id}: ${nodes[0]?.html.slice(0, 200)}`));

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../constants/theme';
@@ -8,10 +9,13 @@ type LayoutProps = ViewProps & {
   isFlexible?: boolean;
 };
 
-const GAPS = { ...spacing, none: 0 };
-
 export function Column({ gap = 'md', isFlexible, style, ...props }: LayoutProps): ReactElement {
-  return <View {...props} style={[{ gap: GAPS[gap] }, isFlexible && styles.flexible, style]} />;
+  return (
+    <View
+      {...props}
+      style={[gap !== 'none' && gapStyles[gap], isFlexible && styles.flexible, style]}
+    />
+  );
 }
 
 export function Row({
@@ -22,6 +26,8 @@ export function Row({
 }: LayoutProps & { isWrapping?: boolean }): ReactElement {
   return <Column {...props} gap={gap} style={[styles.row, isWrapping && styles.wrapping, style]} />;
 }
+
+const gapStyles = StyleSheet.create(mapValues(spacing, gap => ({ gap })));
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },

@@ -22,9 +22,8 @@ export function PhotoCard({
     <>
       <Gradient colors={gradients.cover} style={StyleSheet.absoluteFill} />
       {imageUrl ? <CachedImage uri={imageUrl} /> : null}
-      <Gradient colors={gradients.scrim} style={styles.caption}>
-        {children}
-      </Gradient>
+      <Gradient colors={gradients.scrim} style={styles.fade} />
+      <View style={styles.caption}>{children}</View>
     </>
   );
   return onPress ? (
@@ -44,5 +43,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
     overflow: 'hidden',
   },
-  caption: { padding: spacing.lg, paddingTop: 48 },
+  fade: { height: 56 },
+  caption: { padding: spacing.lg, paddingTop: 0, backgroundColor: colors.scrim },
 });

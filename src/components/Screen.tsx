@@ -39,7 +39,7 @@ export function Screen({ title, actions, footer, children }: ScreenLayoutProps):
             role="heading"
             variant="heading"
             isCentered
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.flexible}
           >
             {title}

@@ -42,8 +42,8 @@ export type Tone = keyof typeof tones;
 export const gradients = {
   /** Stands where a photo has not been chosen. */
   cover: ['#F6C39B', '#C9694A', '#6B2F22'],
-  /** Keeps white text readable at the bottom of any photo. */
-  scrim: ['rgba(43, 29, 22, 0)', 'rgba(43, 29, 22, 0.6)', 'rgba(43, 29, 22, 0.8)'],
+  /** Fades a photo into the scrim behind its caption. */
+  scrim: ['rgba(43, 29, 22, 0)', colors.scrim],
 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import type { Option } from '../../types/Option';
 import { Chip } from '../Chip';
 import { Row } from '../Layout';
@@ -33,7 +34,13 @@ export function SelectField<Value>({
   if (variant === 'chips') {
     return (
       <FieldFrame {...frameProps}>
-        <Row isWrapping role="radiogroup" aria-label={frameProps.label} style={styles.chips}>
+        <Row
+          gap="none"
+          isWrapping
+          role="radiogroup"
+          aria-label={frameProps.label}
+          style={styles.chips}
+        >
           {options.map(option => (
             <Chip
               key={String(option.value)}
@@ -82,4 +89,4 @@ export function FormSelectField<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });
