@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import type { OperationOutput } from '../../domain/operations';
 import { useOperationQuery } from '../../store/useOperationQuery';
 
@@ -5,5 +7,12 @@ import { useOperationQuery } from '../../store/useOperationQuery';
 export function useInvitationSummary(
   projectId: string,
 ): OperationOutput<'invitation.getSummary'> | undefined {
-  return useOperationQuery('invitation.getSummary', { projectId }).data;
+  const { data, refetch } = useOperationQuery('invitation.getSummary', { projectId });
+  // Guests add wishes while the screen stays mounted below others.
+  useFocusEffect(
+    useCallback(() => {
+      refetch();
+    }, [refetch]),
+  );
+  return data;
 }

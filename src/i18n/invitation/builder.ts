@@ -95,6 +95,11 @@ export const builder = {
     vi: 'Khách sẽ thấy bản mới ngay. Các link đã gửi vẫn dùng được.',
     en: 'Guests see the new version at once. Links you have sent keep working.',
   },
+  missingVenue: {
+    vi: '“{{title}}” chưa có địa điểm, khách sẽ không biết đến đâu.',
+    en: '“{{title}}” has no venue, so guests will not know where to go.',
+  },
+  addVenue: { vi: 'Bổ sung', en: 'Add' },
   publish: { vi: 'Đăng thiệp', en: 'Publish' },
   republish: { vi: 'Đăng bản mới', en: 'Publish changes' },
   published: { vi: 'Đã đăng thiệp', en: 'Your invitation is published' },

@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useCeremonies } from '../../../store/projectHooks';
 import { useCallOperation } from '../../../store/useCallOperation';
 import { CardThumbnail } from '../CardThumbnail';
+import { MissingVenueNotices } from './MissingVenueNotices';
 import { StepMenu, StepProgress } from './StepNavigation';
 import type { StepProps } from './useBuilder';
 
@@ -68,6 +69,7 @@ export function PublishStep({
             <AppText color="secondary" isCentered>
               {t(published ? 'builder.republishMessage' : 'builder.publishMessage')}
             </AppText>
+            <MissingVenueNotices projectId={projectId} generalCeremonyIds={draft.ceremonyIds} />
           </>
         )}
       </ScrollContent>
