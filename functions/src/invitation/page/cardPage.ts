@@ -52,9 +52,14 @@ export function renderCardPage(page: PageContext, data: CardData): Html {
       </div>
       ${music.map(track => renderMusicButton(page, track))}
     </main>`,
-    html`${renderLinkPreview(page)}
-    ${page.isFirstVisit && raw(`<style>${createFirstVisitStyles(content)}</style>`)}`,
+    html`${renderLinkPreview(page)} ${renderFirstPaintHints(page)}`,
   );
+}
+
+/** The `expect` link keeps the browser from spending frames on a partly parsed cover. */
+function renderFirstPaintHints({ content, isFirstVisit }: PageContext): Html {
+  return html`<link rel="expect" href="#cover" blocking="render" />
+    ${isFirstVisit && raw(`<style>${createFirstVisitStyles(content)}</style>`)}`;
 }
 
 function renderMusicButton({ t }: PageContext, track: MediaView): Html {

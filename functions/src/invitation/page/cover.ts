@@ -28,7 +28,7 @@ export function renderCover(page: PageContext, photo: MediaView | undefined): Ht
   const [firstName, secondName] = names.map(name => renderFittedName(name, names));
   const ceremony = selectMainCeremony(ceremonies, now);
 
-  return html`<header class="cover ${photo && 'has-photo'}">
+  return html`<header id="cover" class="cover ${photo && 'has-photo'}">
     ${header && renderOrnament(header, 'border top')}
     ${footer && renderOrnament(footer, 'border bottom')}
     <p class="label eyebrow">${t('card.eyebrow')}</p>
