@@ -3,7 +3,7 @@ import { generateGuests } from '../../dev/sample/guests';
 import { writeSpreadsheet } from '../../functions/src/planning/writeSpreadsheet';
 import { addDays, toVietnamDate } from '../../src/domain/dates';
 import { checkInGuest, recordGift } from './deskActions';
-import { expect, fillField, getSheet, getText, pickDate, pressButton, test } from './fixtures';
+import { expect, fillField, getText, pickDate, pressButton, test } from './fixtures';
 import { continueToStep } from './invitationBuilder';
 import { sendReply, sendWish } from './invitationPage';
 import { previewGuestFile } from './planning/guestList';
