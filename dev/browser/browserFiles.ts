@@ -76,6 +76,7 @@ async function toLocalMedia(file: File): Promise<LocalMedia> {
     kind: 'video',
     width: video.videoWidth,
     height: video.videoHeight,
-    durationSeconds: video.duration || 0,
+    // A file recorded as a stream has no duration in its header.
+    durationSeconds: Number.isFinite(video.duration) ? video.duration : 0,
   };
 }

@@ -5,7 +5,7 @@ import { SAMPLE_PASSWORD } from '../sample/accounts';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-const SETTLE_INTERVAL_MS = 400;
+const SETTLE_INTERVAL_MS = 250;
 const MAX_SETTLE_ATTEMPTS = 40;
 
 /** Logged by the browser and by libraries, not by the app. */

@@ -4,6 +4,7 @@ import { SUBCOLLECTION_NAMES, type Project } from '../../../src/domain/project/c
 import { isCouple } from '../../../src/domain/project/permissions';
 import type { Member } from '../../../src/domain/project/project';
 import type { ServerContext } from '../core/context';
+import { clearGiftDetails } from '../invitation/clearGiftDetails';
 import { listEntities } from '../project/access';
 import { changeProject } from '../project/changeProject';
 import { listUserProjects } from '../project/listUserProjects';
@@ -46,6 +47,10 @@ export async function removeUserFromProjects(
     if (getProjectOutcome(project, userId).type === 'deleted') {
       await deleteProject(context, project.id);
     } else {
+      // Before the membership ends, so that a resumed deletion still finds the project.
+      if (isCouple(project.members[userId])) {
+        await clearGiftDetails(context, project.id);
+      }
       await db.runTransaction(transaction =>
         changeProject(context, transaction, project.id, draft => {
           const current = draft.getEntity('projects', project.id);

@@ -10,6 +10,7 @@ export type Paragraph = {
   marginTop?: number;
   /** Shrinks the text to the box's width instead of wrapping it. */
   isSingleLine?: boolean;
+  isLeftAligned?: boolean;
 };
 
 const LINE_HEIGHT = 1.4;
@@ -28,9 +29,9 @@ export function drawCenteredText(
 ): void {
   const lines = fitParagraphs(paragraphs, box);
   let top = box.top + (verticalAlignment === 'top' ? 0 : (box.height - measureHeight(lines)) / 2);
-  for (const { text, font, size, color, marginTop = 0 } of lines) {
+  for (const { text, font, size, color, marginTop = 0, isLeftAligned } of lines) {
     page.drawText(text, {
-      x: box.left + (box.width - measureWidth(text, font, size)) / 2,
+      x: box.left + (isLeftAligned ? 0 : (box.width - measureWidth(text, font, size)) / 2),
       y: page.getHeight() - (top + marginTop + size),
       font,
       size,

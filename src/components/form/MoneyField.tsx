@@ -11,6 +11,7 @@ type MoneyFieldOptions = FieldFrameProps & {
   /** The value of an empty field. */
   emptyValue?: 0 | null;
   autoFocus?: boolean;
+  onSubmitEditing?(): void;
 };
 
 type MoneyFieldProps = MoneyFieldOptions & {

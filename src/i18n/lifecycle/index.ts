@@ -25,8 +25,8 @@ const lifecycle = {
     en: 'You leave this project. What you entered stays.',
   },
   transferred: {
-    vi: 'Được giao cho bạn đời của bạn, cùng thiệp và ảnh bìa.',
-    en: 'It passes to your partner, with its invitation and cover.',
+    vi: 'Được giao cho bạn đời của bạn, cùng thiệp và ảnh bìa. Tài khoản mừng cưới trên thiệp bị xóa.',
+    en: 'It passes to your partner, with its invitation and cover. The invitation’s gift accounts are removed.',
   },
   deleted: {
     vi: 'Bị xóa với mọi thành viên, cùng thiệp và ảnh.',
