@@ -95,6 +95,19 @@ test('a walk-in is counted and given a table', async ({ openApp }) => {
   await expect(getRow(page, 'Chú Tư')).toContainText(/Bàn 3.*Đã đến · 2/);
 });
 
+test('a party that had declined and comes anyway is given a table', async ({ openApp }) => {
+  const wedding = await createWedding();
+  await wedding.addTable('Bàn 3', 10);
+  await wedding.addGuest('Lê Văn An', { rsvp: 'no' });
+  const page = await openApp(wedding.owner, `${wedding.path}/desk`);
+
+  await getRow(page, 'Lê Văn An').click();
+  await pressButton(getSheet(page), 'Xác nhận và chọn bàn');
+  await getRow(getSheet(page), 'Bàn 3').click();
+
+  await expect(getRow(page, 'Lê Văn An')).toContainText(/Bàn 3.*Đã đến · 1/);
+});
+
 test('a gift from someone who is not on the list is recorded and corrected', async ({
   openApp,
 }) => {

@@ -1,6 +1,7 @@
 export const keepsake = {
   title: { vi: 'Kỷ niệm', en: 'Keepsake' },
   plan: { vi: 'Kế hoạch', en: 'Plan' },
+  seatCount: { vi: '{{count}} chỗ ngồi', en: '{{count}} seats', enOne: '1 seat' },
   ceremonies: { vi: 'Những buổi lễ', en: 'The ceremonies' },
   sharedPhotos: { vi: 'Ảnh mọi người gửi', en: 'Everyone’s photos' },
   noSharedPhotos: {

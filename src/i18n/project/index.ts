@@ -31,7 +31,7 @@ const project = {
   firstReception: { vi: 'Tiệc cưới', en: 'Wedding reception' },
   today: { vi: 'Hôm nay', en: 'Today' },
   daysToGo: { vi: 'ngày nữa', en: 'days to go', enOne: 'day to go' },
-  daysMarried: { vi: 'ngày cưới nhau', en: 'days married', enOne: 'day married' },
+  daysMarried: { vi: 'ngày bên nhau', en: 'days married', enOne: 'day married' },
   delete: { vi: 'Xóa kế hoạch cưới', en: 'Delete project' },
   deleteTitle: { vi: 'Xóa “{{title}}”?', en: 'Delete “{{title}}”?' },
   deleteMessage: {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumBy } from 'es-toolkit';
+import Armchair from 'lucide-react-native/icons/armchair';
 import Gift from 'lucide-react-native/icons/gift';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
@@ -44,6 +45,22 @@ export function GiftsTile({ projectId }: TileProps): ReactElement {
           : t('gifts.giftCount', { count: giftCount })
       }
       onPress={() => navigation.navigate('GiftLedger', { projectId })}
+    />
+  );
+}
+
+/** Replaces the seating tile in the keepsake, where unseated guests no longer matter. */
+export function BanquetTile({ projectId }: TileProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const tables = useEntities(projectId, 'tables');
+  return (
+    <ToolTile
+      icon={Armchair}
+      title={t('seating.title')}
+      figure={t('projectHome.tableCount', { count: tables.length })}
+      caption={t('keepsake.seatCount', { count: sumBy(tables, table => table.capacity) })}
+      onPress={() => navigation.navigate('Seating', { projectId })}
     />
   );
 }

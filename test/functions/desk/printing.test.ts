@@ -23,7 +23,7 @@ beforeAll(async () => {
         `table-${number}`,
       ),
     ),
-    buildGuest('Đặng Thị Hường 🎉', 'table-10'),
+    buildGuest('🎉 Đặng Thị Hường', 'table-10'),
     buildGuest('Vũ Văn An', 'table-1'),
     ...range(UNSEATED_GUEST_COUNT).map(() => buildGuest('Lê Hải Yến')),
   ]);

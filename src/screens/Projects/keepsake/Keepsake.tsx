@@ -4,9 +4,8 @@ import { getWeddingAlbum } from '../../../domain/media/album';
 import { canRead } from '../../../domain/project/permissions';
 import { useMember } from '../../../store/projectHooks';
 import { useOperationQuery } from '../../../store/useOperationQuery';
-import { SeatingTile } from '../PlanningTiles';
 import { AlbumsTile } from '../SharingTiles';
-import { DeskTile, GiftsTile } from '../WeddingDayTiles';
+import { BanquetTile, DeskTile, GiftsTile } from '../WeddingDayTiles';
 import { CeremonyMemories } from './CeremonyMemories';
 import { RecentWishes, SharedPhotos } from './GuestMemories';
 
@@ -22,7 +21,7 @@ export function Keepsake({ projectId }: { projectId: string }): ReactElement {
       <Row gap="md" isWrapping>
         <DeskTile projectId={projectId} />
         {canRead(member, 'money') && <GiftsTile projectId={projectId} />}
-        <SeatingTile projectId={projectId} />
+        <BanquetTile projectId={projectId} />
         <AlbumsTile projectId={projectId} />
       </Row>
       <CeremonyMemories projectId={projectId} albums={albums ?? []} />
