@@ -184,3 +184,15 @@ test.describe('a guest’s personal invitation', () => {
     expect((await requestSite(guest.url)).status).toBe(404);
   });
 });
+
+test('inside the app, an invitation opens in the app’s language', async ({ openApp }) => {
+  const { owner, url } = await createPublishedWedding();
+  const page = await openApp(owner, '/settings');
+  await pressButton(page, /^Ngôn ngữ/);
+  await page.getByRole('radio', { name: 'English' }).click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+
+  await page.goto(new URL(url).pathname);
+
+  await expect(page.frameLocator('iframe').locator('html')).toHaveAttribute('lang', 'en');
+});

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { showErrorToast } from '../../components/toasts';
 import { useServices } from '../../context/ServicesContext';
 import { getInvitationUrl } from '../../domain/invitation/links';
+import { getCurrentLanguage } from '../../i18n';
 import { InvitationPageView } from './InvitationPageView';
 
 /** Opens a guest's link inside the app. It needs no account. */
@@ -25,7 +26,9 @@ export function PublicInvitationScreen({
   return (
     <Screen title={t('invitation.title')}>
       {deviceId ? (
-        <InvitationPageView url={`${url}?device=${encodeURIComponent(deviceId)}`} />
+        <InvitationPageView
+          url={`${url}?lang=${getCurrentLanguage()}&device=${encodeURIComponent(deviceId)}`}
+        />
       ) : (
         <LoadingState />
       )}
