@@ -11,7 +11,7 @@ const MAX_SETTLE_ATTEMPTS = 40;
 /** Logged by the browser and by libraries, not by the app. */
 const FOREIGN_LOG_PATTERNS = [
   /Failed to load resource|@firebase\/firestore|WebSocket|\[vite\]/, // Refused requests and lost connections.
-  /BackHandler is not supported|useNativeDriver|props\.pointerEvents|"shadow\*"|TouchableWithoutFeedback|InteractionManager/, // Libraries on react-native-web.
+  /BackHandler is not supported|useNativeDriver|props\.pointerEvents|"shadow\*"|TouchableWithoutFeedback|InteractionManager|element\.ref/, // Libraries on react-native-web.
 ];
 
 export function isAppProblem(message: ConsoleMessage): boolean {

@@ -5,7 +5,7 @@ const ALL_MESSAGES = Object.entries(messages).flatMap(([group, entries]) =>
 );
 const VIETNAMESE_LETTER = /[ăâđêôơưà-ãè-íò-õùúýĩũ\u1ea0-\u1ef9]/i;
 /** Names and terms that stay Vietnamese in English. */
-const UNTRANSLATED_TERMS = /Hai Họ|Tiếng Việt|chỉ|áo dài|Ông|Bà/g;
+const UNTRANSLATED_TERMS = /Hai Họ|Tiếng Việt|chỉ|phân|cây|áo dài|Ông|Bà/g;
 
 function listParameters(text) {
   return [...new Set(text.match(/{{\w+}}/g))].sort().join();

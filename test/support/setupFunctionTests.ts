@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, getApps } from 'firebase-admin/app';
 import { getOrigin } from '../../dev/addresses';
 import { ports } from '../../dev/environment';
+import { observeFirestoreRequests } from './firestoreRequests';
+import { hasExpiryPolicy, listMissingIndexes, toQueryShape } from './indexes';
 
 // Each test file gets an emulator project of its own.
 const projectId = `demo-${randomUUID().slice(0, 18)}`;
@@ -16,3 +18,24 @@ beforeAll(() =>
 );
 
 afterAll(() => Promise.all(getApps().map(deleteApp)));
+
+// Each test also checks that production has the indexes and expiry policies that it relied on.
+const queries = [];
+const expiringCollections = new Set();
+
+observeFirestoreRequests((_method, request) => {
+  const query = request.structuredQuery ?? request.structuredAggregationQuery?.structuredQuery;
+  if (query?.from[0].collectionId) {
+    queries.push(toQueryShape(query));
+  }
+  request.writes
+    ?.filter(write => write.update?.fields?.expiresAt)
+    .forEach(write => expiringCollections.add(write.update.name.split('/').at(-2)));
+});
+
+afterEach(() => {
+  expect({
+    missingIndexes: listMissingIndexes(queries.splice(0)),
+    missingExpiryPolicies: [...expiringCollections].filter(name => !hasExpiryPolicy(name)),
+  }).toEqual({ missingIndexes: [], missingExpiryPolicies: [] });
+});
