@@ -43,6 +43,8 @@ async function checkNativeModules(): Promise<void> {
 
 await checkFunctionsBundle();
 await checkNativeModules();
-await buildPhoneBundle('ios');
-const megabytes = await compileToBytecode(await buildPhoneBundle('android'));
+const [megabytes] = await Promise.all([
+  buildPhoneBundle('android').then(compileToBytecode),
+  buildPhoneBundle('ios'),
+]);
 console.log(`Both release bundles build; the Android bytecode is ${megabytes.toFixed(2)} MB`);

@@ -13,6 +13,8 @@ export type ItemListProps<Item> = Omit<FlashListProps<Item>, 'data' | 'renderIte
   empty: ReactElement | null;
   /** Puts a gap between items, for cards. */
   hasGaps?: boolean;
+  /** About how many rows fit. FlashList draws that many at a time, with a layout pass after each batch. */
+  visibleRowCount?: number;
   ref?: Ref<FlashListRef<Item>>;
 };
 
@@ -26,6 +28,7 @@ export function ItemList<Item extends { id: string }>({
   header,
   empty,
   hasGaps,
+  visibleRowCount = hasGaps ? 3 : 8,
   ...listProps
 }: ItemListProps<Item>): ReactElement {
   return (
@@ -36,6 +39,7 @@ export function ItemList<Item extends { id: string }>({
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListEmptyComponent={empty}
       ItemSeparatorComponent={hasGaps ? ItemGap : undefined}
+      overrideProps={{ initialDrawBatchSize: visibleRowCount }}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}

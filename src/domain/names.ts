@@ -27,10 +27,11 @@ export function toSearchPrefixes(text: string): string[] {
   return [...new Set(prefixes)];
 }
 
-/** A Vietnamese given name is the last word of the full name. A trailing "(remark)" is not part of it. */
+/** A Vietnamese given name is the last word of the full name. A trailing "(remark)" or emoji is not part of it. */
 export function getGivenName(fullName: string): string {
   const name = fullName.replace(/\([^)]*\)\s*$/, '').trim() || fullName.trim();
-  return name.split(/\s+/).at(-1) ?? '';
+  const words = name.split(/\s+/).filter(word => /[\p{L}\p{N}]/u.test(word));
+  return words.at(-1) ?? name;
 }
 
 const ALPHABET = ' 0123456789aăâbcdđeêfghijklmnoôơpqrstuưvwxyz';

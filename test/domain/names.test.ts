@@ -43,3 +43,7 @@ test('given names sort as in the Vietnamese collation of ICU', () => {
 test('a remark in parentheses is not the given name', () => {
   expect(compareNames('Lê Văn An (xóm trên)', 'Hồ Gia Bảo')).toBeLessThan(0);
 });
+
+test('a trailing emoji is not the given name', () => {
+  expect(compareNames('Lê Văn An 🌸', 'Hồ Gia Bảo')).toBeLessThan(0);
+});

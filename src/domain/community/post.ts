@@ -73,7 +73,6 @@ export const feedCursorSchema = z.object({
   timeCursor: cursorSchema.nullable(),
 });
 
-export type PostAudience = z.infer<typeof postAudienceSchema>;
 export type FeedSort = z.infer<typeof feedSortSchema>;
 export type Destination = z.infer<typeof destinationSchema>;
 export type Post = z.infer<typeof postSchema>;

@@ -47,6 +47,7 @@ export function SeatingBoard({
         <ItemList
           items={tables}
           numColumns={2}
+          visibleRowCount={3}
           header={header}
           empty={empty}
           contentContainerStyle={styles.gridContent}

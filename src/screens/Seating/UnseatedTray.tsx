@@ -37,6 +37,7 @@ export function UnseatedTray({ parties, drag, onPressParty }: UnseatedTrayProps)
       <ItemList
         items={[...parties].sort((a, b) => Number(b.wasUnseated) - Number(a.wasUnseated))}
         empty={null}
+        visibleRowCount={3}
         scrollEnabled={!drag?.draggedParty}
         contentContainerStyle={styles.list}
         renderItem={party => (

@@ -10,6 +10,7 @@ export type SkipReason =
 
 export type ImportRow = RowContent & {
   id: string;
+  /** Empty when the file has only one sheet. */
   sheetName: string;
   /** As the spreadsheet shows it, from 1. */
   rowNumber: number;
@@ -28,7 +29,8 @@ const SECTION_NUMBER_PATTERN = /^([IVX]+|[A-Z]|\d+)([.)/]\s*|$)/;
 
 /** `defaultSide` applies where no cell, section heading, title or sheet name gives a side. */
 export function readGuestList(sheets: MappedSheet[], defaultSide: Side = 'both'): ImportRow[] {
-  return sheets.flatMap((sheet, sheetIndex) => readSheet(sheet, sheetIndex, defaultSide));
+  const rows = sheets.flatMap((sheet, sheetIndex) => readSheet(sheet, sheetIndex, defaultSide));
+  return sheets.length > 1 ? rows : rows.map(row => ({ ...row, sheetName: '' }));
 }
 
 function readSheet(
