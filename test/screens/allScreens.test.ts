@@ -1,12 +1,14 @@
 import { fork } from 'node:child_process';
+import { setTimeout as waitRealTime } from 'node:timers/promises';
 import { act, screen } from '@testing-library/react-native';
-import { delay, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { createId } from '../../src/domain/ids';
 import { i18n } from '../../src/i18n';
 import { areaRoutes } from '../../src/navigation/routes';
-import { renderApp } from './support/renderApp';
+import { mountApp } from './support/renderApp';
 
 const TAB_NAMES = ['Feed', 'Discover', 'Projects', 'Chats', 'Me'];
+const POLL_INTERVAL_MS = 20;
 const SEED_TIMEOUT_MS = 300_000;
 
 const pendingRequests = new Map();
@@ -61,7 +63,10 @@ function createSampleApi(userId) {
 async function waitForIdleBackend() {
   let idleCount = 0;
   while (idleCount < 3) {
-    await act(() => delay(20));
+    await act(async () => {
+      await waitRealTime(POLL_INTERVAL_MS);
+      jest.advanceTimersByTime(POLL_INTERVAL_MS);
+    });
     idleCount = pendingRequests.size === 0 ? idleCount + 1 : 0;
   }
 }
@@ -74,7 +79,7 @@ test.each([...TAB_NAMES, ...Object.keys(areaRoutes)])(
       key => i18n.t(key),
     );
 
-    await renderApp(sample.path, createSampleApi(sample.person));
+    mountApp(sample.path, createSampleApi(sample.person));
     await waitForIdleBackend();
 
     expect(failureTitles.filter(title => screen.queryByText(title))).toEqual([]);

@@ -13,11 +13,8 @@ jest.mock(
 );
 jest.mock('react-native-date-picker', () => 'DatePicker');
 
-// These follow real time, but a library's pending timer cannot outlive its test file.
-jest.useFakeTimers({
-  advanceTimers: 5,
-  doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
-});
+// A library's pending timer would otherwise outlive its test file.
+jest.useFakeTimers();
 
 // Libraries use deprecated React Native APIs, each of which logs a long stack.
 jest.spyOn(console, 'warn').mockImplementation();

@@ -68,7 +68,7 @@ export async function seedArea(sample: SampleData): Promise<void> {
       path: '/pages/moc-studio/new-quote?packageId=moc-phong-su',
       person: 'quan',
     },
-    { name: 'RequestQuoteNoProject', path: '/pages/may-film/new-quote', person: 'oanh' },
+    { name: 'RequestQuoteNoProject', path: '/pages/may-film/new-quote', person: 'kiemduyet' },
     { name: 'QuoteInbox', path: '/pages/moc-studio/quotes', person: 'oanh' },
     { name: 'QuoteInboxEmpty', path: '/pages/tiem-hoa-nang/quotes', person: 'oanh' },
     { name: 'Quote', path: '/quotes/phim-cuoi', person: 'quan' },

@@ -11,6 +11,8 @@ import { useMediaViews } from '../../features/media/useMediaViews';
 import { formatLongDate, formatLunarDate } from '../../i18n/formatting';
 import { useToday } from '../../utils/useToday';
 
+const MAX_UNBROKEN_LENGTH = 13;
+
 type ProjectHeroProps = { project: Project; onPress?(): void };
 
 /** The cover photo with the title, both dates and the countdown. */
@@ -24,7 +26,7 @@ export function ProjectHero({ project, onPress }: ProjectHeroProps): ReactElemen
       <Row gap="md" style={styles.row}>
         <Column gap="none" isFlexible>
           <AppText variant="figure" color="white" numberOfLines={3}>
-            {project.title}
+            {keepNamesWhole(project.title)}
           </AppText>
           <AppText variant="small" color="white">
             {formatLongDate(project.weddingDate)}
@@ -54,6 +56,14 @@ export function ProjectHero({ project, onPress }: ProjectHeroProps): ReactElemen
       </Row>
     </PhotoCard>
   );
+}
+
+/** Makes "Minh Quân & Thu Hà" wrap at the ampersand. A long name may still wrap inside. */
+function keepNamesWhole(title: string): string {
+  return title
+    .split(' & ')
+    .map(name => (name.length <= MAX_UNBROKEN_LENGTH ? name.replaceAll(' ', '\u00a0') : name))
+    .join(' & ');
 }
 
 const styles = StyleSheet.create({

@@ -49,7 +49,7 @@ export function createFakeApi({
 }
 
 /** Renders the whole app as if it had been launched by a link to `path`. */
-export async function renderApp(path, api, deviceOverrides = {}) {
+export function mountApp(path, api, deviceOverrides = {}) {
   Linking.getInitialURL.mockResolvedValue(`haiho:/${path}`);
   const device = {
     PhoneField,
@@ -75,6 +75,11 @@ export async function renderApp(path, api, deviceOverrides = {}) {
       supportEmail="hotro@haiho.example"
     />,
   );
+}
+
+/** Like `mountApp`, and resolves once the first screen is shown. */
+export async function renderApp(path, api, deviceOverrides) {
+  mountApp(path, api, deviceOverrides);
   await screen.findAllByRole('heading');
 }
 
