@@ -6,12 +6,19 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Api } from '../api/Api';
+import { comparisonSlice } from './comparisonSlice';
 import { editQueueSlice } from './editQueueSlice';
 import { operationsApi } from './operationsApi';
 import { projectsSlice } from './projectsSlice';
 import { sessionSlice } from './sessionSlice';
 
-const reducer = combineSlices(sessionSlice, projectsSlice, editQueueSlice, operationsApi);
+const reducer = combineSlices(
+  sessionSlice,
+  projectsSlice,
+  editQueueSlice,
+  comparisonSlice,
+  operationsApi,
+);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Api, UnknownAction>;

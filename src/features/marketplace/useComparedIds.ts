@@ -1,27 +1,9 @@
-import { useSyncExternalStore } from 'react';
-import { useSession } from '../../context/SessionContext';
-
-const EMPTY_SELECTION: string[] = [];
-const selectionsByUserId = new Map<string, string[]>();
-const listeners = new Set<() => void>();
-
-function addListener(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+import { setComparedIds } from '../../store/comparisonSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 /** The ids of the packages selected for comparison. All screens share them until the app closes. */
 export function useComparedIds(): [string[], (packageIds: string[]) => void] {
-  const { userId } = useSession();
-  const comparedIds = useSyncExternalStore(
-    addListener,
-    () => selectionsByUserId.get(userId) ?? EMPTY_SELECTION,
-  );
-
-  function setComparedIds(packageIds: string[]): void {
-    selectionsByUserId.set(userId, packageIds);
-    listeners.forEach(listener => listener());
-  }
-
-  return [comparedIds, setComparedIds];
+  const dispatch = useAppDispatch();
+  const comparedIds = useAppSelector(state => state.comparison.packageIds);
+  return [comparedIds, packageIds => dispatch(setComparedIds(packageIds))];
 }
