@@ -4,6 +4,7 @@ import { getOrigin } from '../../dev/addresses';
 import { ports } from '../../dev/environment';
 import { observeFirestoreRequests } from './firestoreRequests';
 import { hasExpiryPolicy, listMissingIndexes, toQueryShape } from './indexes';
+import { translateEmulatorTransactionErrors } from './transactionErrors';
 
 // Each test file gets an emulator project of its own.
 const projectId = `demo-${randomUUID().slice(0, 18)}`;
@@ -18,6 +19,8 @@ beforeAll(() =>
 );
 
 afterAll(() => Promise.all(getApps().map(deleteApp)));
+
+translateEmulatorTransactionErrors();
 
 // Each test also checks that production has the indexes and expiry policies that it relied on.
 const queries = [];
