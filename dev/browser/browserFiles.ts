@@ -1,4 +1,6 @@
 import Compressor from 'compressorjs';
+import { removeBlobMetadata } from '../../functions/src/invitation/browser/removeBlobMetadata';
+import { AppError } from '../../src/domain/errors';
 import type { Device, LocalFile, LocalMedia } from '../../src/services/Device';
 
 const ACCEPTED_DOCUMENTS = { spreadsheet: '.xlsx,.csv,.txt', audio: 'audio/*' };
@@ -29,6 +31,16 @@ export const resizePhoto: Device['resizePhoto'] = async (photo, maxEdgePixels) =
   const { width, height } = await createImageBitmap(resized);
   return { ...photo, ...toLocalFile(resized, photo.fileName), width, height };
 };
+
+export const copyVideoWithoutMetadata: Device['copyVideoWithoutMetadata'] = async video => {
+  const copy = await removeBlobMetadata(await fetchBlob(video.uri)).catch(() =>
+    Promise.reject(new AppError('unsupportedMedia')),
+  );
+  return { ...video, ...toLocalFile(copy, video.fileName) };
+};
+
+export const deleteVideoCopy: Device['deleteVideoCopy'] = async copy =>
+  URL.revokeObjectURL(copy.uri);
 
 export const readFileAsBase64: Device['readFileAsBase64'] = async uri => {
   const reader = new FileReader();

@@ -9,6 +9,7 @@ import * as inputs from './inputs';
 import * as notifications from './notifications';
 import * as photos from './photos';
 import { requestUnlock } from './unlock';
+import * as videos from './videos';
 import * as views from './views';
 
 export const phoneDevice: Device = {
@@ -17,6 +18,7 @@ export const phoneDevice: Device = {
   ...inputs,
   ...notifications,
   ...photos,
+  ...videos,
   ...views,
   playAudio,
   requestUnlock,

@@ -59,6 +59,9 @@ export interface Device {
   pickMedia(options: { allowsVideo: boolean; maxCount: number }): Promise<LocalMedia[]>;
   /** Resolves to an upright JPEG without metadata, whose long edge is at most `maxEdgePixels`. */
   resizePhoto(photo: LocalMedia, maxEdgePixels: number): Promise<LocalMedia>;
+  /** Writes a temporary copy and leaves `video` unchanged. Rejects when the format is unknown. */
+  copyVideoWithoutMetadata(video: LocalMedia): Promise<LocalMedia>;
+  deleteVideoCopy(copy: LocalMedia): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickDocument(type: 'spreadsheet' | 'audio'): Promise<LocalFile | null>;
   readFileAsBase64(uri: string): Promise<string>;

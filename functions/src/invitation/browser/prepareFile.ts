@@ -1,5 +1,6 @@
 import type { UploadRequest } from '../../../../src/domain/media/upload';
 import { createElement } from './dom';
+import { removeBlobMetadata } from './removeBlobMetadata';
 
 export type PhotoSizes = { photoEdgePixels: number; previewEdgePixels: number };
 type Dimensions = Pick<UploadRequest, 'width' | 'height'>;
@@ -32,7 +33,7 @@ async function prepareVideo(file: File, url: string): Promise<PreparedFile> {
     height: video.videoHeight,
     // A file recorded as a stream has no duration in its header.
     durationSeconds: Number.isFinite(video.duration) ? video.duration : 0,
-    original: file,
+    original: await removeBlobMetadata(file),
     preview: null,
   };
 }
