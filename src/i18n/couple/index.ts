@@ -75,7 +75,7 @@ const spaceAdd = {
 };
 
 const spaceEmpty = {
-  title: { vi: 'Chưa có gì ở đây', en: 'Nothing here yet' },
+  title: { vi: 'Trang này đang chờ hai bạn', en: 'Yours to fill' },
   memory: {
     vi: 'Bắt đầu từ lần đầu hai bạn gặp nhau nhé.',
     en: 'Start with the day you first met.',

@@ -2,7 +2,7 @@ export const albums = {
   title: { vi: 'Album ảnh', en: 'Albums' },
   mine: { vi: 'Album của tôi', en: 'My albums' },
   weddingAlbum: { vi: 'Album cưới', en: 'Wedding album' },
-  itemCount: { vi: '{{count}} ảnh, video', en: '{{count}} items', enOne: '1 item' },
+  itemCount: { vi: '{{count}} ảnh', en: '{{count}} items', enOne: '1 item' },
   create: { vi: 'Tạo album', en: 'New album' },
   edit: { vi: 'Sửa album', en: 'Edit album' },
   titleField: { vi: 'Tên album', en: 'Album name' },
@@ -33,6 +33,14 @@ export const albums = {
   emptyMessage: {
     vi: 'Ảnh và video được chia sẻ sẽ hiện ở đây.',
     en: 'Shared photos and videos appear here.',
+  },
+  emptyOwnMessage: {
+    vi: 'Thêm ảnh và video để giữ lại những khoảnh khắc đẹp.',
+    en: 'Add photos and videos to keep your favourite moments.',
+  },
+  emptyOwnProfileMessage: {
+    vi: 'Ảnh trong các album của bạn sẽ hiện ở đây.',
+    en: 'The photos in your albums appear here.',
   },
   addHint: {
     vi: 'Mỗi lần thêm được {{limit}} ảnh hoặc video.',
