@@ -6,7 +6,7 @@ import { getAudienceKey, postSchema } from '../../src/domain/community/post';
 import { getScoreFields } from '../../src/domain/community/ranking';
 
 /** A post document whose stored score was written at `scoredAt`. */
-export function buildPost({ scoredAt, ...fields }) {
+export function buildPost({ scoredAt, authorFriendIds = [], ...fields }) {
   const post = {
     text: 'Tụi mình sắp cưới!',
     media: [],
@@ -19,11 +19,18 @@ export function buildPost({ scoredAt, ...fields }) {
     isEdited: false,
     ...fields,
   };
-  return postSchema.parse({
-    ...post,
-    ...getScoreFields(post, scoredAt ?? post.createdAt),
-    audienceKey: getAudienceKey(post.authorId, post),
-  });
+  const readerIdsByAudience = {
+    friends: [post.authorId, ...authorFriendIds],
+    onlyMe: [post.authorId],
+  };
+  return {
+    ...postSchema.parse({
+      ...post,
+      ...getScoreFields(post, scoredAt ?? post.createdAt),
+      audienceKey: getAudienceKey(post.authorId, post),
+    }),
+    readerIds: readerIdsByAudience[post.audience] ?? [],
+  };
 }
 
 /** A user document without a sign-in account. */

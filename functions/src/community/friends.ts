@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { canView } from '../../../src/domain/community/visibility';
 import { AppError } from '../../../src/domain/errors';
 import { foldText, getGivenName } from '../../../src/domain/names';
@@ -8,9 +8,10 @@ import type { OperationContext, ServerContext } from '../core/context';
 import { consumeRateLimit } from '../core/rateLimit';
 import type { Handler } from '../core/serverArea';
 import { sendNotification } from '../notifications/sendNotification';
+import { removeReader } from './posts/readers';
 import { RATE_LIMITS } from './rateLimits';
 import { getGraphPair, listFriendIds, toRelation } from './relations';
-import { addEdge, removeEdge, type SocialGraph } from './socialGraph';
+import { addEdge, removeEdge } from './socialGraph';
 import { listActiveUserSummaries } from './userSummaries';
 
 const MAX_LISTED_REQUESTS = 200;
@@ -76,22 +77,31 @@ export const cancelFriendRequest: Handler<'friend.cancel'> = async (context, { u
 };
 
 export const removeFriend: Handler<'friend.remove'> = (context, { userId }) =>
-  context.db.runTransaction(async transaction => {
-    const [graph, otherGraph] = await getGraphPair(context, context.user.id, userId, transaction);
-    endFriendship(context, transaction, graph, otherGraph);
-  });
+  endFriendship(context, userId, { isBlocking: false });
 
 /** Also deletes an open request in either direction. */
-export function endFriendship(
-  context: ServerContext,
-  transaction: Transaction,
-  graph: SocialGraph,
-  otherGraph: SocialGraph,
-): void {
-  removeEdge(context, transaction, graph, 'friendIds', otherGraph.id);
-  removeEdge(context, transaction, otherGraph, 'friendIds', graph.id);
-  transaction.delete(getRequestReference(context, graph.id, otherGraph.id));
-  transaction.delete(getRequestReference(context, otherGraph.id, graph.id));
+export async function endFriendship(
+  context: OperationContext,
+  otherUserId: string,
+  { isBlocking }: { isBlocking: boolean },
+): Promise<void> {
+  const userId = context.user.id;
+  await context.db.runTransaction(async transaction => {
+    const [graph, otherGraph] = await getGraphPair(context, userId, otherUserId, transaction);
+    for (const list of ['friendIds', 'backfilledAuthorIds'] as const) {
+      removeEdge(context, transaction, graph, list, otherUserId);
+      removeEdge(context, transaction, otherGraph, list, userId);
+    }
+    transaction.delete(getRequestReference(context, userId, otherUserId));
+    transaction.delete(getRequestReference(context, otherUserId, userId));
+    if (isBlocking) {
+      addEdge(context, transaction, graph, 'blockedIds', otherUserId);
+    }
+  });
+  await Promise.all([
+    removeReader(context, userId, otherUserId),
+    removeReader(context, otherUserId, userId),
+  ]);
 }
 
 /** Makes the two users friends if the other has asked, and otherwise stores the caller's request. */

@@ -18,6 +18,7 @@ import { listRequestUserIds } from './friends';
 import { deleteMarkers } from './markers';
 import { removeLike } from './posts/likes';
 import { deleteMatchingPosts } from './posts/postDeletion';
+import { removeReader } from './posts/readers';
 import { getGraphReference, getSocialGraph, removeAllEdges } from './socialGraph';
 
 const CHANNEL_COVER_PATH = /^((?:groups|pages)\/[^/]+)\/cover$/;
@@ -69,7 +70,9 @@ export async function deleteUserData(context: ServerContext, userId: string): Pr
     deleteDocuments(requests.where('recipientId', '==', userId)),
     deleteUploadedCovers(context, userId),
     deleteMarkers(context, 'user', [userId]),
+    removeReader(context, userId),
     removeAllEdges(context, 'friendIds', userId),
+    removeAllEdges(context, 'backfilledAuthorIds', userId),
     removeAllEdges(context, 'blockedIds', userId),
     deleteAttachedMedia(context, `users/${userId}/avatar`),
     deleteAttachedMedia(context, `users/${userId}/cover`),

@@ -102,7 +102,7 @@ export const audienceKeys = {
   forPage: (pageId: string): string => `page:${pageId}`,
 };
 
-/** A post has one key, and a feed queries only the keys that its viewer holds. */
+/** A post has one key, so that a query can select only what its viewer may see. */
 export function getAudienceKey(
   authorId: string,
   { audience, groupId, pageId }: Destination,

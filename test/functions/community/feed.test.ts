@@ -19,7 +19,7 @@ import { buildPost, buildUser, storeDocuments } from '../../support/postFixtures
 const now = Date.now();
 const overrides = { now };
 const authorIds = range(60).map(index => `author${index}`);
-// More friends than one `in` filter holds, so that the feed has to merge queries.
+// More friends than one `in` filter holds, so that a backfill takes several queries.
 const friendIds = authorIds.slice(0, 40);
 const blockedIds = authorIds.slice(55);
 
@@ -72,6 +72,7 @@ describe('for any set of posts', () => {
       fieldSets.map(({ ageHours, scoreAgePercent, ...fields }, index) =>
         buildPost({
           ...fields,
+          authorFriendIds: friendIds.includes(fields.authorId) ? [viewer.id] : [],
           id: `post${index}`,
           createdAt: now - ageHours * HOUR_MS,
           scoredAt: now - (ageHours * HOUR_MS * scoreAgePercent) / 100,

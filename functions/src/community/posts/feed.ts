@@ -1,7 +1,12 @@
 import { chunk, union } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { COMMUNITY_LIMITS } from '../../../../src/domain/community/limits';
-import { audienceKeys, type FeedCursor, type Post } from '../../../../src/domain/community/post';
+import {
+  audienceKeys,
+  postSchema,
+  type FeedCursor,
+  type Post,
+} from '../../../../src/domain/community/post';
 import { getScore, RANKING_WINDOW_MS } from '../../../../src/domain/community/ranking';
 import type { Target } from '../../../../src/domain/markers';
 import { MAX_IN_VALUES } from '../../core/documents';
@@ -10,6 +15,7 @@ import { omitMarked } from '../markers';
 import { fillPage, NEWEST_FIRST, orderQuery, PAGE_SIZE, type ResultPage } from '../paging';
 import { withViewer, type ViewerContext } from '../viewer';
 import { getPostTarget, toVisiblePostViews } from './postViews';
+import { backfillReader, createReaderQuery } from './readers';
 import { readTopPosts } from './readTopPosts';
 
 type FeedPage = ResultPage<Post, FeedCursor>;
@@ -17,9 +23,12 @@ type FeedPage = ResultPage<Post, FeedCursor>;
 const FIRST_CURSOR: FeedCursor = { rankedIds: [], timeCursor: null };
 /** Covers the rounding of the increments that a stored score is the sum of. */
 const SCORE_TOLERANCE = 1 + 1e-9;
+/** Leaves out `readerIds`, which can be far larger than the rest of a post. */
+const POST_FIELDS = postSchema.keyof().options;
 
-export const listFeed: Handler<'feed.list'> = withViewer((context, { sort, cursor }) =>
-  fillPage(cursor, async position => {
+export const listFeed: Handler<'feed.list'> = withViewer(async (context, { sort, cursor }) => {
+  await backfillReader(context);
+  return fillPage(cursor, async position => {
     const start = position ?? FIRST_CURSOR;
     const { items, nextCursor } = await (sort === 'ranked' && !start.timeCursor
       ? readRankedPage(context, start)
@@ -30,8 +39,8 @@ export const listFeed: Handler<'feed.list'> = withViewer((context, { sort, curso
       ...getSourceTargets(post),
     ]);
     return { items: await toVisiblePostViews(context, posts), nextCursor };
-  }),
-);
+  });
+});
 
 async function readRankedPage(context: ViewerContext, cursor: FeedCursor): Promise<FeedPage> {
   const { now } = context;
@@ -75,16 +84,18 @@ async function readNewestPage(
   };
 }
 
-function createFeedQueries({ db, viewer }: ViewerContext): Query[] {
+function createFeedQueries(context: ViewerContext): Query[] {
+  const { db, viewer } = context;
   const keys = [
     audienceKeys.public,
-    audienceKeys.forAuthor(viewer.id),
-    ...[viewer.id, ...viewer.friendIds].map(audienceKeys.forFriends),
     ...viewer.groupIds.map(audienceKeys.forGroup),
     ...union(viewer.followedPageIds, viewer.managedPageIds).map(audienceKeys.forPage),
   ];
-  return chunk(keys, MAX_IN_VALUES).map(batch =>
+  const keyQueries = chunk(keys, MAX_IN_VALUES).map(batch =>
     db.collection('posts').where('audienceKey', 'in', batch),
+  );
+  return [createReaderQuery(context, viewer.id), ...keyQueries].map(query =>
+    query.select(...POST_FIELDS),
   );
 }
 

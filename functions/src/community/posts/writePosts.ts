@@ -18,6 +18,7 @@ import { RATE_LIMITS } from '../rateLimits';
 import { withViewer, type ViewerContext } from '../viewer';
 import { deletePostData } from './postDeletion';
 import { assertCanWriteIn, canDeletePost, canEditPost, requireVisiblePost } from './postAccess';
+import { listReaderIds } from './readers';
 
 export const createPost: Handler<'post.create'> = withViewer(async (context, input) => {
   const { db, now, user } = context;
@@ -42,7 +43,12 @@ export const createPost: Handler<'post.create'> = withViewer(async (context, inp
     isHidden: false,
     isEdited: false,
   };
-  await tryConditionalWrite(reference.create(post));
+  await tryConditionalWrite(
+    db.runTransaction(async transaction => {
+      const readerIds = await listReaderIds(context, transaction, post);
+      transaction.create(reference, { ...post, readerIds });
+    }),
+  );
 });
 
 export const updatePost: Handler<'post.update'> = withViewer(applyPostChanges);
@@ -70,12 +76,16 @@ async function applyPostChanges(
   assertCanWriteIn(context, post);
 
   const media = await setPostMedia(context, postId, mediaIds);
-  await context.db.doc(`posts/${postId}`).update({
-    text,
-    media,
-    audience,
-    audienceKey: getAudienceKey(post.authorId, destination),
-    isEdited: post.isEdited || text !== post.text || !isEqual(media, post.media),
+  await context.db.runTransaction(async transaction => {
+    const readerIds = await listReaderIds(context, transaction, { ...post, audience });
+    transaction.update(context.db.doc(`posts/${postId}`), {
+      text,
+      media,
+      audience,
+      audienceKey: getAudienceKey(post.authorId, destination),
+      readerIds,
+      isEdited: post.isEdited || text !== post.text || !isEqual(media, post.media),
+    });
   });
 }
 
