@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { registrationSchema } from '../../src/domain/account/operations';
 import { AppError } from '../../src/domain/errors';
+import { pushTokenSchema } from '../../src/domain/notifications/operations';
 import { getOperationDefinition, OPERATION_NAMES } from '../../src/domain/operations';
 import { registerUser } from './account/registration';
 import { getUser } from './account/users';
@@ -9,6 +10,7 @@ import type { Caller, OperationContext, ServerContext } from './core/context';
 import { parseInput } from './core/parseInput';
 import { lifecycleArea } from './lifecycle';
 import { moderationArea } from './moderation';
+import { deletePushToken } from './notifications/push';
 
 type UntypedHandler = (context: OperationContext, input: unknown) => Promise<unknown>;
 
@@ -21,10 +23,13 @@ export async function executeOperation(
   caller: Caller | null,
   request: unknown,
 ): Promise<unknown> {
+  const { operation, input } = parseInput(requestSchema, request);
+  if (operation === 'push.deleteToken') {
+    return deletePushToken(context, parseInput(pushTokenSchema, input));
+  }
   if (!caller) {
     throw new AppError('unauthenticated');
   }
-  const { operation, input } = parseInput(requestSchema, request);
   const user = await getUser(context, caller.userId);
   if (user && user.status !== 'active') {
     throw new AppError('accountSuspended');

@@ -34,6 +34,8 @@ export type Observer<Item> = {
 
 export interface AuthApi {
   watchIdentity(listener: (identity: Identity | null) => void): Unsubscribe;
+  /** While signed in, calls `listener` at once and for each new ID token, which is at least hourly. */
+  watchIdToken(listener: () => void): Unsubscribe;
   signUpWithEmail(email: string, password: string): Promise<void>;
   signInWithEmail(email: string, password: string): Promise<void>;
   sendPasswordReset(email: string, language: Language): Promise<void>;

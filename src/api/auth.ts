@@ -1,6 +1,8 @@
+import { noop } from 'es-toolkit';
 import {
   createUserWithEmailAndPassword,
   onAuthStateChanged,
+  onIdTokenChanged,
   sendPasswordResetEmail,
   signInWithCustomToken,
   signInWithEmailAndPassword,
@@ -28,6 +30,8 @@ export function createAuthApi({ auth, functions }: FirebaseClients): AuthApi {
         listener(user && { userId: user.uid, email: user.email, phone: user.phoneNumber }),
       ),
 
+    watchIdToken: listener => onIdTokenChanged(auth, user => user && listener()),
+
     async signUpWithEmail(email, password) {
       await createUserWithEmailAndPassword(auth, email, password).catch(rethrowAsAppError);
     },
@@ -42,7 +46,10 @@ export function createAuthApi({ auth, functions }: FirebaseClients): AuthApi {
     },
 
     async changePassword(newPassword) {
-      await updatePassword(requireCurrentUser(), newPassword).catch(rethrowAsAppError);
+      const user = requireCurrentUser();
+      await updatePassword(user, newPassword).catch(rethrowAsAppError);
+      // The server pushes only to sign-ins made since the change. A failure here does not undo it.
+      await signInWithEmailAndPassword(auth, user.email ?? '', newPassword).catch(noop);
     },
 
     requestPhoneCode: (phone, language) =>

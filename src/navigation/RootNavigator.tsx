@@ -4,6 +4,7 @@ import type { Identity } from '../api/Api';
 import { LoadingState } from '../components/LoadableView';
 import { useServices } from '../context/ServicesContext';
 import { LockProvider } from '../features/lock/LockProvider';
+import { useNotificationCleanup } from '../features/notifications/useNotificationCleanup';
 import { SessionProvider } from '../sync/SessionProvider';
 import { AccountGate } from './AccountGate';
 import { AppNavigator } from './AppNavigator';
@@ -16,6 +17,7 @@ export function RootNavigator(): ReactElement {
   const [latestUrl, setLatestUrl] = useState<string | null>(null);
 
   useEffect(() => api.watchIdentity(setIdentity), [api]);
+  useNotificationCleanup(identity && identity.userId);
   useEffect(() => {
     void Linking.getInitialURL().then(setLatestUrl);
     const subscription = Linking.addEventListener('url', ({ url }) => setLatestUrl(url));

@@ -2,7 +2,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/ConfirmButton';
-import { useAppSelector } from '../../store/hooks';
+import { useServices } from '../../context/ServicesContext';
+import { useAppSelector, useIsOnline } from '../../store/hooks';
 import { useSignOut } from './useSignOut';
 
 export function SignOutButton(): ReactElement {
@@ -11,10 +12,16 @@ export function SignOutButton(): ReactElement {
   const unsentCount = useAppSelector(
     state => state.editQueue.entries.filter(entry => !entry.refusal).length,
   );
-  const message =
+  const { pushService } = useServices();
+  const isOnline = useIsOnline();
+  const dataMessage =
     unsentCount > 0
       ? t('settings.signOutUnsent', { count: unsentCount })
       : t('settings.signOutMessage');
+  const message =
+    pushService && !isOnline
+      ? `${dataMessage}\n\n${t('notifications.offlineSignOut')}`
+      : dataMessage;
 
   return (
     <ConfirmButton

@@ -1,19 +1,15 @@
-import { noop } from 'es-toolkit';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 
-/** Returns a function that removes everything of the account from this phone and signs out. */
+/**
+ * Returns a function that removes the account's data from this phone and signs out, also offline.
+ * `useNotificationCleanup` then stops its notifications.
+ */
 export function useSignOut(): () => Promise<void> {
-  const { api, device, pushService } = useServices();
+  const { api } = useServices();
   const session = useSession();
 
   return async () => {
-    // Signing out must work offline. The token then moves to the next account that registers it.
-    await pushService
-      ?.register()
-      .then(token => api.callOperation('push.deleteToken', { token }))
-      .catch(noop);
-    await device.setScheduledNotifications([]);
     await session.clearLocalData();
     await api.signOut();
   };

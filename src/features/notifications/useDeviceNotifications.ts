@@ -8,6 +8,7 @@ import { listUpcomingReminders } from '../../domain/notifications/paymentReminde
 import { useAppSelector, useIsOnline } from '../../store/hooks';
 import { selectEntities } from '../../store/projectSelectors';
 import { runExclusive } from '../../utils/runExclusive';
+import { registerPushToken } from './pushRegistration';
 
 // Overlapping calls could schedule a reminder that a later call has cancelled.
 const schedulingMutex = new Mutex();
@@ -23,6 +24,7 @@ export function useDeviceNotifications(): void {
 
 function usePushMessages(): void {
   const { api, device, pushService } = useServices();
+  const userId = useCurrentUser().id;
   const isOnline = useIsOnline();
 
   useEffect(
@@ -31,14 +33,25 @@ function usePushMessages(): void {
   );
 
   useEffect(() => {
-    async function registerToken(): Promise<void> {
-      if (pushService && isOnline && (await device.requestNotificationPermission())) {
-        await api.callOperation('push.registerToken', { token: await pushService.register() });
-      }
+    if (!pushService || !isOnline) {
+      return undefined;
     }
-    // It runs again on the next reconnect or launch.
-    registerToken().catch(noop);
-  }, [api, device, pushService, isOnline]);
+    let isStopped = false;
+    const registerToken = async (): Promise<void> => {
+      const token =
+        (await device.requestNotificationPermission()) && (await pushService.register());
+      if (token && !isStopped) {
+        await registerPushToken(api, { userId, token });
+      }
+    };
+    // A registration ends with its sign-in, which a password change replaces.
+    // A failed attempt is repeated on the next reconnect, launch or ID token.
+    const stopWatching = api.watchIdToken(() => registerToken().catch(noop));
+    return () => {
+      isStopped = true;
+      stopWatching();
+    };
+  }, [api, device, pushService, userId, isOnline]);
 }
 
 /** The store holds only payments that the user may see, so losing the money grant cancels these too. */

@@ -1,6 +1,9 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { range } from 'es-toolkit';
 import { createAccount } from '../../../dev/sample/accounts';
 import { createServerContext } from '../../../dev/serverContext';
+import { hashText } from '../../../functions/src/core/hashing';
+import { executeOperation } from '../../../functions/src/executeOperation';
 import {
   markNotificationRead,
   sendNotification,
@@ -91,4 +94,59 @@ test('a token moves to the account that registered it last', async () => {
   await sendEvent();
 
   expect(sendPush).not.toHaveBeenCalled();
+});
+
+test('a signed-out phone can delete its token', async () => {
+  await executeOperation(context, null, { operation: 'push.deleteToken', input: { token } });
+
+  await sendEvent();
+
+  expect(sendPush).not.toHaveBeenCalled();
+});
+
+test('a suspended account gets no push', async () => {
+  await context.db.doc(`users/${recipient.id}`).update({ status: 'suspended' });
+
+  await sendEvent();
+
+  expect(sendPush).not.toHaveBeenCalled();
+});
+
+test('a registration that was stored without its sign-in time gets a push', async () => {
+  await context.db
+    .doc(`pushTokens/${hashText(token)}`)
+    .set({ token, userId: recipient.id, registeredAt: Date.now() });
+
+  await sendEvent();
+
+  expect(sendPush).toHaveBeenCalledWith([token], expect.anything());
+});
+
+describe('after a password change', () => {
+  beforeEach(async () => {
+    // Firebase stores the time of a revocation in whole seconds.
+    await delay(1_000);
+    await context.auth.updateUser(recipient.id, { password: 'another password' });
+  });
+
+  test('only a phone that has signed in since gets a push', async () => {
+    const newToken = createId();
+    await executeOperation(
+      context,
+      { ...recipient.caller, signedInAt: Date.now() },
+      { operation: 'push.registerToken', input: { token: newToken } },
+    );
+
+    await sendEvent();
+
+    expect(sendPush).toHaveBeenCalledWith([newToken], expect.anything());
+  });
+
+  test('an earlier session gets no push by registering again', async () => {
+    await recipient.call('push.registerToken', { token });
+
+    await sendEvent();
+
+    expect(sendPush).not.toHaveBeenCalled();
+  });
 });

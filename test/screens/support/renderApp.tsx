@@ -18,6 +18,7 @@ export function createFakeApi({
   settings = {},
   documents = {},
   operations = {},
+  identity = {},
   isSignedIn = true,
 } = {}) {
   const user = userSchema.parse({
@@ -32,8 +33,13 @@ export function createFakeApi({
   });
   const collections = { users: [user], ...documents };
   return {
-    watchIdentity: listener =>
-      listener(isSignedIn ? { userId: user.id, email: null, phone: null } : null),
+    watchIdentity: jest.fn(listener =>
+      listener(isSignedIn ? { userId: user.id, email: null, phone: null, ...identity } : null),
+    ),
+    watchIdToken: jest.fn(listener => {
+      listener();
+      return noop;
+    }),
     hasModeratorRole: async () => false,
     requestPhoneCode: jest.fn().mockResolvedValue(),
     updateDocument: jest.fn().mockResolvedValue(),
@@ -49,7 +55,7 @@ export function createFakeApi({
 }
 
 /** Renders the whole app as if it had been launched by a link to `path`. */
-export function mountApp(path, api, deviceOverrides = {}) {
+export function mountApp(path, api, deviceOverrides = {}, optionalServices = {}) {
   Linking.getInitialURL.mockResolvedValue(`haiho:/${path}`);
   const device = {
     PhoneField,
@@ -71,6 +77,7 @@ export function mountApp(path, api, deviceOverrides = {}) {
     <App
       api={api}
       device={device}
+      {...optionalServices}
       siteUrl="https://haiho.example"
       supportEmail="hotro@haiho.example"
     />,
@@ -78,8 +85,8 @@ export function mountApp(path, api, deviceOverrides = {}) {
 }
 
 /** Like `mountApp`, and resolves once the first screen is shown. */
-export async function renderApp(path, api, deviceOverrides) {
-  mountApp(path, api, deviceOverrides);
+export async function renderApp(path, api, deviceOverrides, optionalServices) {
+  mountApp(path, api, deviceOverrides, optionalServices);
   await screen.findAllByRole('heading');
 }
 
