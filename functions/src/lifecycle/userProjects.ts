@@ -5,6 +5,7 @@ import { isCouple } from '../../../src/domain/project/permissions';
 import type { Member } from '../../../src/domain/project/project';
 import type { ServerContext } from '../core/context';
 import { clearGiftDetails } from '../invitation/clearGiftDetails';
+import { listOwnerAlbums } from '../media/albumAccess';
 import { listEntities } from '../project/access';
 import { changeProject } from '../project/changeProject';
 import { listUserProjects } from '../project/listUserProjects';
@@ -33,6 +34,9 @@ export async function exportUserProjects(
         weddingDate: project.weddingDate,
         role: member?.role,
         ...Object.fromEntries(collections),
+        ...(isCouple(member) && {
+          albums: await listOwnerAlbums(context, { ownerType: 'project', ownerId: project.id }),
+        }),
       };
     }),
   );
@@ -49,7 +53,7 @@ export async function removeUserFromProjects(
     } else {
       // Before the membership ends, so that a resumed deletion still finds the project.
       if (isCouple(project.members[userId])) {
-        await clearGiftDetails(context, project.id);
+        await clearGiftDetails(context, project);
       }
       await db.runTransaction(transaction =>
         changeProject(context, transaction, project.id, draft => {

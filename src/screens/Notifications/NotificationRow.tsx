@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import type { AppNotification } from '../../domain/notifications/notification';
 import { formatTimeAgo } from '../../i18n/formatting';
+import { describeNotification } from '../../i18n/notifications/describeNotification';
 import { getKindIcon } from './kindIcons';
 
 export function NotificationRow({
@@ -16,11 +17,11 @@ export function NotificationRow({
   onPress(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { kind, actorName, subject, eventCount, isRead, updatedAt } = notification;
+  const { kind, eventCount, isRead, updatedAt } = notification;
   return (
     <ListRow
       leading={<Avatar icon={getKindIcon(kind)} />}
-      title={t(`notificationText.${kind}`, { actorName, subject })}
+      title={describeNotification(notification, t)}
       titleColor={isRead ? 'secondary' : 'ink'}
       subtitle={compact([
         eventCount > 1 && t('notifications.moreEvents', { count: eventCount - 1 }),

@@ -2,8 +2,10 @@ import { createAccount } from '../../../dev/sample/accounts';
 import { publishInvitation, requestSite, SAMPLE_CONTENT } from '../../../dev/sample/invitations';
 import { uploadPhoto } from '../../../dev/sample/photos';
 import { addMember, createProject } from '../../../dev/sample/projects';
+import { createServerContext } from '../../../dev/serverContext';
+import { markNotificationRead } from '../../../functions/src/notifications/sendNotification';
 import { getPageHtml } from '../../support/invitations';
-import { isObjectStored } from '../../support/storedData';
+import { isObjectStored, listNotifications } from '../../support/storedData';
 
 const NO_GIFT_DETAILS = { giftMode: 'off', giftAccounts: [] };
 
@@ -57,4 +59,41 @@ test('deleting an editor’s account keeps the gift details', async () => {
   await members.editor.call('account.delete', {});
 
   expect(await getPageHtml(url)).toContain(SAMPLE_CONTENT.giftAccounts[0].account);
+});
+
+describe('the remaining partner', () => {
+  async function deleteOwnerAndListPushes() {
+    const sendPush = jest.fn().mockResolvedValue({ invalidTokens: [] });
+    const { services } = createServerContext();
+    await members.partner.call('push.registerToken', { token: members.partner.id });
+    await markNotificationRead(createServerContext(), members.partner.id, {
+      kind: 'bankDetailsChanged',
+      link: `/projects/${projectId}/invitation/edit/gift`,
+    });
+    await members.owner.call(
+      'account.delete',
+      {},
+      { services: { ...services, push: { sendPush } } },
+    );
+    return sendPush.mock.calls.map(([, message]) => message.body);
+  }
+
+  test('is told why the gift details were cleared', async () => {
+    expect(await deleteOwnerAndListPushes()).toEqual([
+      'Thông tin nhận quà mừng đã bị gỡ khỏi thiệp vì bạn đời của bạn xóa tài khoản',
+    ]);
+    expect(await listNotifications(members.partner, 'bankDetailsChanged')).toMatchObject([
+      { actorId: null, isRead: false },
+    ]);
+  });
+
+  test('is not told when the invitation had no gift details', async () => {
+    await publishInvitation(members.owner, {
+      projectId,
+      fields: NO_GIFT_DETAILS,
+      mediaIds: { giftImages: [] },
+    });
+
+    expect(await deleteOwnerAndListPushes()).toEqual([]);
+  });
 });
