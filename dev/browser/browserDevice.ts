@@ -2,6 +2,7 @@ import { version } from '../../package.json';
 import { AppError } from '../../src/domain/errors';
 import { createId } from '../../src/domain/ids';
 import type { Device, UnlockResult } from '../../src/services/Device';
+import { createArchive } from './browserArchive';
 import * as files from './browserFiles';
 import * as views from './browserViews';
 
@@ -14,6 +15,7 @@ const CAMERA_DENIED_KEY = 'browser/isCameraDenied';
 export const browserDevice: Device = {
   ...views,
   ...files,
+  createArchive,
 
   async requestCameraPermission() {
     if (localStorage.getItem(CAMERA_DENIED_KEY)) {

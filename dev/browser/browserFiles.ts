@@ -2,6 +2,7 @@ import Compressor from 'compressorjs';
 import { removeBlobMetadata } from '../../functions/src/invitation/browser/removeBlobMetadata';
 import { AppError } from '../../src/domain/errors';
 import type { Device, LocalFile, LocalMedia } from '../../src/services/Device';
+import { saveBlob } from './saveBlob';
 
 const ACCEPTED_DOCUMENTS = { spreadsheet: '.xlsx,.csv,.txt', audio: 'audio/*' };
 
@@ -50,8 +51,7 @@ export const readFileAsBase64: Device['readFileAsBase64'] = async uri => {
 };
 
 export const shareFile: Device['shareFile'] = async ({ fileName, mimeType, base64 }) => {
-  const href = URL.createObjectURL(await fetchBlob(`data:${mimeType};base64,${base64}`));
-  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  saveBlob(await fetchBlob(`data:${mimeType};base64,${base64}`), fileName);
 };
 
 function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {

@@ -2,6 +2,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking } from 'react-native';
 import { getUniqueId, getVersion } from 'react-native-device-info';
 import type { Device } from '../services/Device';
+import { createArchive } from './archive';
 import { playAudio } from './audio';
 import * as camera from './camera';
 import * as files from './files';
@@ -20,6 +21,7 @@ export const phoneDevice: Device = {
   ...photos,
   ...videos,
   ...views,
+  createArchive,
   playAudio,
   requestUnlock,
   openSystemSettings: () => Linking.openSettings(),

@@ -13,6 +13,15 @@ export type LocalMedia = LocalFile & {
 export type ScheduledNotification = PushMessage & { id: string; showAt: number };
 export type UnlockResult = 'passed' | 'cancelled' | 'failed' | 'noPasscode';
 
+/** Collects files for one ZIP file. Paths are relative to its root. */
+export type Archive = {
+  addFile(path: string, base64: string): Promise<void>;
+  addDownload(path: string, url: string): Promise<void>;
+  shareZip(fileName: string): Promise<void>;
+  /** Deletes the collected files, but not the ZIP file, which its receiver may still be reading. */
+  deleteFiles(): Promise<void>;
+};
+
 /** The picker is open while it is mounted. `value` is YYYY-MM-DD or HH:mm, by `mode`. */
 export type DatePickerProps = {
   mode: 'date' | 'time';
@@ -72,6 +81,7 @@ export interface Device {
   /** Resolves to false when the user dismisses the share sheet. */
   shareText(text: string): Promise<boolean>;
   shareFile(file: { fileName: string; mimeType: string; base64: string }): Promise<void>;
+  createArchive(): Archive;
 
   getDeviceId(): Promise<string>;
   getAppVersion(): string;

@@ -1,8 +1,10 @@
 import { createAccount } from '../../dev/sample/accounts';
 import { makeFriends } from '../../dev/sample/friends';
+import { renderPhoto, uploadPhoto } from '../../dev/sample/photos';
 import { createProject, readEntities } from '../../dev/sample/projects';
 import { addEntry, createSpace } from '../../dev/sample/spaces';
 import { addDays, toVietnamDate } from '../../src/domain/dates';
+import { downloadZip } from './downloadZip';
 import {
   addPhotos,
   expect,
@@ -90,11 +92,14 @@ test('an idea becomes a task of the couple’s project', async ({ openApp }) => 
     .toMatchObject([{ title: 'Cổng lá dừa' }]);
 });
 
-test('a partner is offered an export and then leaves', async ({ openApp }) => {
+test('a partner exports the space with its photos and then leaves', async ({ openApp }) => {
   await createSpace(quan, ha);
+  const mediaId = await uploadPhoto(ha);
+  await addEntry(ha, { kind: 'memory', title: 'Đà Lạt', mediaIds: [mediaId] });
   const page = await openApp(quan, '/space/leave');
 
-  await Promise.all([page.waitForEvent('download'), pressButton(page, 'Tải về bản sao')]);
+  const files = await downloadZip(page, 'Tải về bản sao');
+  expect((await renderPhoto(0)).equals(files[`media/${mediaId}.jpg`])).toBe(true);
   await pressButton(page, 'Rời không gian');
   await pressButton(getSheet(page), 'Rời không gian');
 

@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { createAccount, SAMPLE_PASSWORD } from '../../dev/sample/accounts';
 import { createPost } from '../../dev/sample/community';
 import { createServerContext } from '../../dev/serverContext';
 import { createId } from '../../src/domain/ids';
 import { createClientApi } from '../support/clientApi';
+import { downloadZip } from './downloadZip';
 import { expect, fillField, getButton, getText, pressButton, test } from './fixtures';
 
 async function createReportablePost() {
@@ -89,12 +89,9 @@ test('a user exports their data', async ({ openApp }) => {
   const { author, text } = await createReportablePost();
   const page = await openApp(author, '/settings');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, /^Tải dữ liệu/),
-  ]);
+  const [json] = Object.values(await downloadZip(page, /^Tải dữ liệu/));
 
-  expect(JSON.parse(await readFile(await download.path(), 'utf8'))).toMatchObject({
+  expect(JSON.parse(Buffer.from(json))).toMatchObject({
     account: { email: author.email },
     posts: [{ text }],
   });

@@ -1,5 +1,5 @@
 // The part of react-native-fs that the adapters use, on a temporary directory.
-import { mkdtempSync } from 'node:fs';
+import { existsSync, mkdtempSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,6 +9,7 @@ const toPath = uri => uri.replace(/^file:\/\//, '');
 
 export const CachesDirectoryPath = mkdtempSync(join(tmpdir(), 'haiho-caches-'));
 
+export const exists = async uri => existsSync(toPath(uri));
 export const stat = uri => fs.stat(toPath(uri));
 export const mkdir = uri => fs.mkdir(toPath(uri), { recursive: true });
 export const unlink = uri => fs.rm(toPath(uri), { recursive: true });

@@ -1,23 +1,26 @@
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { html } from 'hono/html';
 import { entryKindSchema, entrySchema } from '../../../src/domain/couple/space';
 import { ALBUM_LIMITS } from '../../../src/domain/media/album';
 import type { MediaRef } from '../../../src/domain/media/media';
+import type { Language } from '../../../src/domain/schemas';
 import { getTranslator } from '../../../src/i18n';
 import { formatDate } from '../../../src/i18n/formatting';
-import type { OperationContext } from '../core/context';
-import { parseDocuments } from '../core/documents';
+import { getDocumentsById, parseDocuments } from '../core/documents';
 import type { Handler } from '../core/serverArea';
 import { listOwnerAlbums } from '../media/albumAccess';
 import { listAlbumItems } from '../media/albumItems';
-import { getMediaViews } from '../media/views';
+import { getExportFiles, getExportPath } from '../media/exportFiles';
+import { mediaRecordSchema, type MediaRecord } from '../media/mediaRecord';
 import { requireOwnSpace } from './spaces';
 
+type Html = ReturnType<typeof html>;
 type Article = { title: string; body?: string; date?: string | null; media: MediaRef[] };
 
-/** One HTML page with every entry and album of the space. Its media links expire like all others. */
+/** One HTML page with every entry and album of the space. It shows media by their paths in the archive. */
 export const exportSpace: Handler<'space.export'> = async context => {
-  const t = getTranslator(context.user.settings.language);
+  const { language } = context.user.settings;
+  const t = getTranslator(language);
   const space = await requireOwnSpace(context);
   const entries = parseDocuments(
     await context.db.collection(`spaces/${space.id}/entries`).get(),
@@ -45,33 +48,41 @@ export const exportSpace: Handler<'space.export'> = async context => {
     })),
     { heading: t('spaceTab.albums'), articles: albums },
   ];
+  const mediaIds = [...entries, ...albums].flatMap(({ media }) => media.map(({ id }) => id));
+  const recordsById = await getDocumentsById(context.db, 'media', mediaIds, mediaRecordSchema);
 
   const page = await html`<!doctype html>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width" />
     <h1>${Object.values(space.memberNames).join(' & ')}</h1>
-    <p>${t('space.exportHint')}</p>
-    ${await Promise.all(
-      sections.map(
-        async ({ heading, articles }) =>
-          html`<h2>${heading}</h2>
-            ${await Promise.all(articles.map(article => renderArticle(context, article)))}`,
-      ),
+    <p>${t('space.exportPageHint')}</p>
+    ${sections.map(
+      ({ heading, articles }) =>
+        html`<h2>${heading}</h2>
+          ${articles.map(article => renderArticle(article, recordsById, language))}`,
     )}`;
   return {
     fileName: 'hai-ho.html',
     mimeType: 'text/html',
     base64: Buffer.from(page.toString()).toString('base64'),
+    mediaFiles: await getExportFiles(context, [...recordsById.values()]),
   };
 };
 
-async function renderArticle(
-  context: OperationContext,
+function renderArticle(
   { title, body, date, media }: Article,
-): Promise<string> {
-  const views = await getMediaViews(context, media);
+  recordsById: Map<string, MediaRecord>,
+  language: Language,
+): Html {
   return html`<h3>${title}</h3>
-    <p>${date && formatDate(date, context.user.settings.language)}</p>
+    <p>${date && formatDate(date, language)}</p>
     <p style="white-space: pre-wrap">${body}</p>
-    ${views.map(({ url, previewUrl, kind }) => html`<a href="${url}"><img src="${previewUrl}" alt="${kind}" height="160" loading="lazy" /></a>`)}`;
+    ${compact(media.map(({ id }) => recordsById.get(id))).map(renderMedia)}`;
+}
+
+function renderMedia(record: MediaRecord): Html {
+  const path = getExportPath(record);
+  return record.kind === 'video'
+    ? html`<video src="${path}" height="160" controls preload="metadata"></video> `
+    : html`<a href="${path}"><img src="${path}" alt="${path}" height="160" loading="lazy" /></a> `;
 }

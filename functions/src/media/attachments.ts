@@ -59,17 +59,18 @@ export async function deleteAttachedMedia(
   );
 }
 
-/** Deletes the files of `path` and of every path below it. */
-export async function deleteMediaUnder(context: ServerContext, path: string): Promise<void> {
-  const descendants = await context.db
-    .collection('media')
-    .where('ownerPath', '>=', `${path}/`)
-    .where('ownerPath', '<', `${path}/\uf8ff`)
-    .get();
-  await Promise.all([
-    deleteAttachedMedia(context, path),
-    deleteMedia(context, parseDocuments(descendants, mediaRecordSchema)),
+/** The files of `path` and of every path below it. */
+export async function listMediaUnder({ db }: ServerContext, path: string): Promise<MediaRecord[]> {
+  const media = db.collection('media');
+  const snapshots = await Promise.all([
+    media.where('ownerPath', '==', path).get(),
+    media.where('ownerPath', '>=', `${path}/`).where('ownerPath', '<', `${path}/\uf8ff`).get(),
   ]);
+  return snapshots.flatMap(snapshot => parseDocuments(snapshot, mediaRecordSchema));
+}
+
+export async function deleteMediaUnder(context: ServerContext, path: string): Promise<void> {
+  await deleteMedia(context, await listMediaUnder(context, path));
 }
 
 function canAttach(record: MediaRecord, { ownerPath, uploaderId, kinds }: Attachment): boolean {

@@ -1,5 +1,4 @@
 import type { mediaOperations } from '../../../src/domain/media/operations';
-import { parseDocuments } from '../core/documents';
 import type { ServerArea } from '../core/serverArea';
 import { listOwnerAlbums } from './albumAccess';
 import { deleteAlbumItems } from './albumItems';
@@ -13,9 +12,7 @@ import {
   saveAlbum,
 } from './albumWrites';
 import { sweepAbandonedMedia } from './deletion';
-import { mediaRecordSchema } from './mediaRecord';
 import { confirmUserUpload, discardUserUpload, startUserUpload } from './uploadHandlers';
-import { getMediaViews } from './views';
 import { getVisibleViews } from './visibleViews';
 
 export const mediaArea: ServerArea<typeof mediaOperations> = {
@@ -37,15 +34,7 @@ export const mediaArea: ServerArea<typeof mediaOperations> = {
   hourlyJobs: [sweepAbandonedMedia],
 
   async exportUserData(context, userId) {
-    const uploads = await context.db
-      .collection('media')
-      .where('uploaderId', '==', userId)
-      .where('status', '==', 'ready')
-      .get();
-    return {
-      albums: await listOwnerAlbums(context, { ownerType: 'user', ownerId: userId }),
-      media: await getMediaViews(context, parseDocuments(uploads, mediaRecordSchema)),
-    };
+    return { albums: await listOwnerAlbums(context, { ownerType: 'user', ownerId: userId }) };
   },
 
   async deleteUserData(context, userId) {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { userSummarySchema } from '../account/user';
+import { dataExportSchema } from '../media/dataExport';
 import type { OperationGroup } from '../operationDefinition';
-import { dateSchema, emptySchema, fileSchema, idSchema } from '../schemas';
+import { dateSchema, emptySchema, idSchema } from '../schemas';
 import { entryFieldsSchema, entryKindSchema, SPACE_LIMITS } from './space';
 
 export type CoupleErrorCode = 'alreadyInSpace' | 'startDateInFuture';
@@ -37,7 +38,7 @@ export const coupleOperations = {
   },
   'space.setEntryDone': { input: entryIdSchema.extend({ isDone: z.boolean() }), output: z.void() },
   'space.deleteEntry': { input: entryIdSchema, output: z.void() },
-  'space.export': { input: emptySchema, output: fileSchema, timeoutMs: 120_000 },
+  'space.export': { input: emptySchema, output: dataExportSchema, timeoutMs: 120_000 },
   'space.leave': {
     input: z.object({ removesOwnContent: z.boolean() }),
     output: z.void(),

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { MINUTE_MS } from '../dates';
+import { dataExportSchema } from '../media/dataExport';
 import type { OperationGroup } from '../operationDefinition';
 import { projectIdInputSchema } from '../project/operations';
-import { emptySchema, fileSchema } from '../schemas';
+import { emptySchema } from '../schemas';
 
 export type LifecycleErrorCode = 'recentSignInNeeded';
 
@@ -14,7 +15,7 @@ export const lifecycleOperations = {
   'project.delete': { input: projectIdInputSchema, output: z.void(), timeoutMs },
   'account.exportData': {
     input: emptySchema,
-    output: fileSchema,
+    output: dataExportSchema,
     timeoutMs,
   },
   'account.delete': { input: emptySchema, output: z.void(), timeoutMs },

@@ -10,6 +10,7 @@ export type MediaErrorCode =
   | 'mediaTooLarge'
   | 'videoTooLong'
   | 'uploadFailed'
+  | 'downloadFailed'
   | 'tooManyMedia'
   | 'mediaOfOtherPerson';
 

@@ -46,8 +46,12 @@ const space = {
   taskAdded: { vi: 'Đã thêm vào công việc', en: 'Added to the tasks' },
   export: { vi: 'Tải về bản sao', en: 'Export a copy' },
   exportHint: {
-    vi: 'Ảnh trong bản sao chỉ mở được trong một giờ, nên hãy lưu ngay những ảnh bạn muốn giữ.',
-    en: 'The copy’s photos open for only an hour, so save the ones you want at once.',
+    vi: 'Một tệp ZIP gồm mọi kỷ niệm, ảnh và video của hai bạn, giữ được lâu dài.',
+    en: 'One ZIP file with all your memories, photos and videos, to keep for good.',
+  },
+  exportPageHint: {
+    vi: 'Nếu không thấy ảnh, hãy giải nén cả tệp ZIP. Mọi ảnh và video nằm trong thư mục “media”.',
+    en: 'If no photos show, extract the whole ZIP file. Every photo and video is in its “media” folder.',
   },
   leave: { vi: 'Rời không gian', en: 'Leave the space' },
   leaveMessage: {

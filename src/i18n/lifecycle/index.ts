@@ -1,8 +1,8 @@
 const lifecycle = {
   exportData: { vi: 'Tải dữ liệu của tôi', en: 'Export my data' },
   exportHint: {
-    vi: 'Một tệp JSON. Đường dẫn ảnh trong tệp dùng được trong một giờ.',
-    en: 'One JSON file. Its photo links work for an hour.',
+    vi: 'Một tệp ZIP gồm dữ liệu, ảnh và video của bạn',
+    en: 'One ZIP file with your data, photos and videos',
   },
   deleteAccount: { vi: 'Xóa tài khoản', en: 'Delete my account' },
   warning: {

@@ -10,6 +10,10 @@ const media = {
   uploading: { vi: 'Đang tải lên tệp {{position}}', en: 'Uploading item {{position}}' },
   openPhoto: { vi: 'Xem ảnh {{position}}', en: 'View photo {{position}}' },
   openVideo: { vi: 'Xem video {{position}}', en: 'Play video {{position}}' },
+  exportProgress: {
+    vi: 'Đang tải ảnh và video ({{downloadedCount}}/{{totalCount}}). Hãy giữ ứng dụng mở.',
+    en: 'Downloading photos and videos ({{downloadedCount}}/{{totalCount}}). Keep the app open.',
+  },
   previous: { vi: 'Ảnh trước', en: 'Previous' },
   next: { vi: 'Ảnh sau', en: 'Next' },
 };
@@ -32,6 +36,10 @@ export const mediaErrors = {
   uploadFailed: {
     vi: 'Tải lên chưa thành công. Hãy thử lại hoặc bỏ tệp này.',
     en: 'The upload failed. Try again or remove the file.',
+  },
+  downloadFailed: {
+    vi: 'Chưa tải được hết ảnh và video nên bản sao chưa được tạo. Hãy kiểm tra mạng rồi thử lại.',
+    en: 'Some photos or videos did not download, so no copy was made. Check your connection and try again.',
   },
   mediaOfOtherPerson: {
     vi: 'Bạn không thể xóa ảnh do người khác thêm.',

@@ -23,8 +23,8 @@ import { formatPhone } from '../../domain/phones';
 import { languageSchema } from '../../domain/schemas';
 import { SignOutButton } from '../../features/account/SignOutButton';
 import { useLanguageSetting } from '../../features/account/useLanguageSetting';
+import { useDataExport } from '../../features/media/useDataExport';
 import type { ScreenProps } from '../../navigation/types';
-import { useCallOperation } from '../../store/useCallOperation';
 import { PrivacySection } from './PrivacySection';
 import { ActionRow, BirthDateRow, OptionRow } from './SettingRows';
 
@@ -66,10 +66,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
 function AccountSection({ navigation }: SectionProps): ReactElement {
   const { t } = useTranslation();
-  const { device } = useServices();
   const { email, phone } = useSession();
   const isEmailConfirmed = useCurrentUser().confirmedEmail === email;
-  const callOperation = useCallOperation();
+  const exportData = useDataExport('account.exportData');
 
   return (
     <Section title={t('settings.account')}>
@@ -96,7 +95,7 @@ function AccountSection({ navigation }: SectionProps): ReactElement {
         icon={Download}
         title={t('lifecycle.exportData')}
         subtitle={t('lifecycle.exportHint')}
-        onPress={async () => device.shareFile(await callOperation('account.exportData', {}))}
+        onPress={exportData}
       />
       <ListRow
         icon={Trash}

@@ -1,8 +1,5 @@
-import { useDevice } from '../../context/ServicesContext';
-import { useCallOperation } from '../../store/useCallOperation';
+import { useDataExport } from '../../features/media/useDataExport';
 
 export function useExportSpace(): () => Promise<void> {
-  const device = useDevice();
-  const callOperation = useCallOperation();
-  return async () => device.shareFile(await callOperation('space.export', {}));
+  return useDataExport('space.export');
 }

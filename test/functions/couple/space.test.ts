@@ -130,6 +130,21 @@ describe('a couple space', () => {
     );
   });
 
+  test('is exported with the files of its entries and albums, shown by their paths', async () => {
+    const albumMediaId = await uploadPhoto(quan);
+    await quan.call('album.addItems', { albumId, mediaIds: [albumMediaId] });
+    const expectedPaths = [`media/${mediaId}.jpg`, `media/${albumMediaId}.jpg`];
+
+    const { base64, mediaFiles } = await ha.call('space.export', {});
+
+    expect(mediaFiles.map(({ path }) => path)).toEqual(expectedPaths);
+    expect(
+      Buffer.from(base64, 'base64')
+        .toString()
+        .match(/(?<=src=")[^"]+/g),
+    ).toEqual(expectedPaths);
+  });
+
   test('reminds both of the day it began', async () => {
     await quan.call('space.setStartDate', { startDate: '2022-02-14' });
 
