@@ -6,7 +6,7 @@ import { createArchive } from './browserArchive';
 import * as files from './browserFiles';
 import * as views from './browserViews';
 
-const UNLOCK_RESULTS: UnlockResult[] = ['passed', 'failed', 'noPasscode'];
+const UNLOCK_RESULTS: UnlockResult[] = ['passed', 'failed', 'unavailable'];
 const DEVICE_ID_KEY = 'browser/deviceId';
 /** Set this localStorage key to see what a user who denied the camera sees. */
 const CAMERA_DENIED_KEY = 'browser/isCameraDenied';

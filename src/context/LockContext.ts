@@ -3,7 +3,7 @@ import { createRequiredContext } from './createRequiredContext';
 
 type Lock = {
   isLocked: boolean;
-  /** Shows the system prompt and resolves to false when it is cancelled. Rejects when it fails. */
+  /** Prompts, and resolves to false when the user cancels. Rejects when the system prompt fails. */
   unlockApp(): Promise<boolean>;
 };
 

@@ -11,7 +11,7 @@ export const requestUnlock: Device['requestUnlock'] = async ({
 }) => {
   try {
     if (!(await biometrics.isSensorAvailable()).available) {
-      return 'noPasscode';
+      return 'unavailable';
     }
     // Resolves without success when the user cancels, and rejects on any other failure.
     const { success } = await biometrics.simplePrompt({

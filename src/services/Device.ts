@@ -11,7 +11,8 @@ export type LocalMedia = LocalFile & {
   durationSeconds: number;
 };
 export type ScheduledNotification = PushMessage & { id: string; showAt: number };
-export type UnlockResult = 'passed' | 'cancelled' | 'failed' | 'noPasscode';
+/** `unavailable` means that the phone cannot show a prompt at all. */
+export type UnlockResult = 'passed' | 'cancelled' | 'failed' | 'unavailable';
 
 /** Collects files for one ZIP file. Paths are relative to its root. */
 export type Archive = {

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppError } from '../../src/domain/errors';
 import { createFakeApi, pressElement, renderApp, setAppState } from './support/renderApp';
 
 const SECRET_TEXT = 'Tối nay gặp nhé';
@@ -43,8 +44,9 @@ const ENTRY = {
   createdAt: 0,
 };
 
-function createLockedApi() {
+function createLockedApi(identity) {
   return createFakeApi({
+    identity,
     settings: { isLockEnabled: true },
     documents: {
       spaces: [SPACE],
@@ -62,7 +64,7 @@ function queryProtectedText() {
 test.each([
   ['cancelled', /Nội dung đang khóa/],
   ['failed', /Chưa xác minh được/],
-  ['noPasscode', /chưa có khóa màn hình/],
+  ['unavailable', /xác nhận tài khoản/],
 ])(
   'acceptance 11: the couple space stays locked after the result %s',
   async (result, expectedText) => {
@@ -137,4 +139,72 @@ test.each([
   await pressElement('switch', /Khóa sinh trắc học/);
 
   expect(api.updateDocument.mock.calls).toEqual(expectedWrites);
+});
+
+describe('on a phone that cannot prompt', () => {
+  const PASSWORD = 'right password';
+  const device = { requestUnlock: async () => 'unavailable' };
+
+  async function renderWithEmailAccount(path) {
+    const api = createLockedApi({ email: 'quan@haiho.example' });
+    api.signInWithEmail = async (_email, password) => {
+      if (password !== PASSWORD) {
+        throw new AppError('wrongCredentials');
+      }
+    };
+    await renderApp(path, api, device);
+    return api;
+  }
+
+  async function submitPassword(password) {
+    fireEvent.changeText(await screen.findByLabelText('Mật khẩu'), password);
+    await pressElement('button', 'Xác nhận là tôi');
+  }
+
+  test('the account’s password opens the couple space', async () => {
+    await renderWithEmailAccount('/space');
+
+    await submitPassword(PASSWORD);
+
+    expect(await screen.findByText(SECRET_TEXT)).toBeOnTheScreen();
+  });
+
+  test('a wrong password keeps it locked', async () => {
+    await renderWithEmailAccount('/space');
+
+    await submitPassword('wrong password');
+
+    expect(queryProtectedText()).toEqual([]);
+  });
+
+  test('closing the sheet keeps it locked', async () => {
+    await renderWithEmailAccount('/space');
+
+    await pressElement('button', 'Đóng');
+
+    expect(queryProtectedText()).toEqual([]);
+  });
+
+  test('the password switches the lock off', async () => {
+    const api = await renderWithEmailAccount('/settings');
+
+    fireEvent.press(await screen.findByRole('switch', { name: /Khóa sinh trắc học/ }));
+    await submitPassword(PASSWORD);
+
+    expect(api.updateDocument.mock.calls).toEqual([
+      ['users/quan', { 'settings.isLockEnabled': false }],
+    ]);
+  });
+
+  test('an SMS code opens the couple space of a phone account', async () => {
+    const api = createLockedApi({ phone: '+84912345678' });
+    api.verifyPhoneCode = jest.fn().mockResolvedValue();
+    await renderApp('/space', api, device);
+
+    await pressElement('button', /Gửi mã/);
+    fireEvent.changeText(await screen.findByTestId('otp-input-hidden'), '123456');
+
+    expect(await screen.findByText(SECRET_TEXT)).toBeOnTheScreen();
+    expect(api.verifyPhoneCode).toHaveBeenCalledWith('+84912345678', '123456');
+  });
 });

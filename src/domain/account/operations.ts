@@ -19,7 +19,6 @@ export type AccountErrorCode =
   | 'wrongCode'
   | 'codeExpired'
   | 'unlockFailed'
-  | 'noPasscode'
   | 'birthDateLocked';
 
 export const registrationSchema = z.object({

@@ -53,10 +53,6 @@ export const accountErrors = {
     vi: 'Chưa xác minh được là bạn. Vui lòng thử lại.',
     en: 'We could not confirm that it is you. Please try again.',
   },
-  noPasscode: {
-    vi: 'Máy này chưa có khóa màn hình. Hãy đặt mật mã và vân tay trong Cài đặt của máy, rồi thử lại.',
-    en: 'This phone has no screen lock. Set a passcode and a fingerprint in its Settings, then try again.',
-  },
   birthDateLocked: {
     vi: 'Người dưới 18 tuổi không thể đổi sang ngày sinh sớm hơn. Vui lòng liên hệ hỗ trợ.',
     en: 'Someone under 18 cannot change to an earlier birth date. Please contact support.',

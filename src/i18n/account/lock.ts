@@ -11,5 +11,9 @@ export const lock = {
     vi: 'Dùng vân tay, khuôn mặt hoặc mật mã của máy để xem.',
     en: 'Use your fingerprint, face or passcode to see it.',
   },
+  signInToUnlock: {
+    vi: 'Không dùng được vân tay hay mật mã trên máy này. Hãy xác nhận tài khoản của bạn để mở khóa.',
+    en: 'A fingerprint or passcode cannot be used on this phone. Confirm your account to unlock.',
+  },
   unlock: { vi: 'Mở khóa', en: 'Unlock' },
 };

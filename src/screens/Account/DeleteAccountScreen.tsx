@@ -12,10 +12,10 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { useSession } from '../../context/SessionContext';
 import { getProjectOutcome } from '../../domain/lifecycle/projectOutcome';
+import { ReauthenticationForm } from '../../features/account/ReauthenticationForm';
 import { useSignOut } from '../../features/account/useSignOut';
 import { useProjects } from '../../store/projectHooks';
 import { useCallOperation } from '../../store/useCallOperation';
-import { ReauthenticationForm } from './ReauthenticationForm';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();

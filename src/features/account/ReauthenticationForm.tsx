@@ -8,8 +8,8 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { formatPhone } from '../../domain/phones';
-import { CodeEntry } from '../../features/account/CodeEntry';
-import { PasswordField } from '../../features/account/CredentialFields';
+import { CodeEntry } from './CodeEntry';
+import { PasswordField } from './CredentialFields';
 import { getCurrentLanguage } from '../../i18n';
 
 type ReauthenticationProps = { onSignedIn(): void };
