@@ -44,6 +44,11 @@ export function createSession(
     return watchWithRetry(api, () => getUserSource(userId), {
       onDisconnect: () => store.dispatch(setConnected(false)),
       onItems([user = null]) {
+        const isAccountDeleted = user === null && Boolean(store.getState().session.user);
+        if (isAccountDeleted) {
+          clearLocalData().finally(api.signOut).catch(console.error);
+          return;
+        }
         store.dispatch(setUser(user));
         store.dispatch(setConnected(true));
         writeValue(userKey, user).catch(noop);
@@ -62,12 +67,19 @@ export function createSession(
     editQueue.stopSending();
   }
 
+  async function clearLocalData(): Promise<void> {
+    stopSync();
+    await projectSync.clearCache();
+    await removeValuesUnder(getAccountPrefix(userId));
+  }
+
   return {
     ...identity,
     store,
     projectSync,
     editQueue,
     stopSync,
+    clearLocalData,
 
     async startSync() {
       const [cachedUser] = await Promise.all([
@@ -91,12 +103,6 @@ export function createSession(
         store.dispatch(operationsApi.util.invalidateTags(['operation']));
         void editQueue.sendPendingEdits();
       }
-    },
-
-    async clearLocalData() {
-      stopSync();
-      await projectSync.clearCache();
-      await removeValuesUnder(getAccountPrefix(userId));
     },
   };
 }
