@@ -1,5 +1,5 @@
 import { isEqual, omitBy } from 'es-toolkit';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ContentFields, MediaSlot } from '../../../domain/invitation/content';
 import type { InvitationView } from '../../../domain/invitation/operations';
 import { useCallOperation } from '../../../store/useCallOperation';
@@ -45,26 +45,37 @@ export function useBuilder(
     invitation: initialInvitation,
     step: initialStep,
   });
+  // A save that failed may have reached the server, so its values count as changed.
+  const unconfirmedChanges = useRef(NO_CHANGES);
 
   async function openStep(
     nextStep: BuilderStep,
     changes: DraftChanges = NO_CHANGES,
   ): Promise<void> {
+    const unconfirmed = unconfirmedChanges.current;
     // Unchanged values are not sent, so they cannot overwrite what the partner saved meanwhile.
-    const fields = omitBy(changes.fields, (value, name) => isEqual(value, invitation.draft[name]));
-    const mediaIds = omitBy(changes.mediaIds, (ids, slot) =>
-      isEqual(
-        ids,
-        invitation.draftMedia[slot].map(({ id }) => id),
-      ),
+    const fields = omitBy(
+      changes.fields,
+      (value, name) => !(name in unconfirmed.fields) && isEqual(value, invitation.draft[name]),
+    );
+    const mediaIds = omitBy(
+      changes.mediaIds,
+      (ids, slot) =>
+        !(slot in unconfirmed.mediaIds) &&
+        isEqual(
+          ids,
+          invitation.draftMedia[slot].map(({ id }) => id),
+        ),
     );
     const needsSaving = invitation.state === 'none' || !isEqual({ fields, mediaIds }, NO_CHANGES);
+    unconfirmedChanges.current = { fields, mediaIds };
     setState({
       step: nextStep,
       invitation: needsSaving
         ? await callOperation('invitation.saveDraft', { projectId, fields, mediaIds })
         : invitation,
     });
+    unconfirmedChanges.current = NO_CHANGES;
   }
 
   return { projectId, invitation, step, openStep };
