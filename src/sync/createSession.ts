@@ -9,6 +9,7 @@ import { operationsApi } from '../store/operationsApi';
 import { setConnected } from '../store/projectsSlice';
 import { setOnline, setUser } from '../store/sessionSlice';
 import { EditQueue } from './EditQueue';
+import { ListenerPool } from './ListenerPool';
 import { ProjectSync } from './ProjectSync';
 import { watchWithRetry } from './watchWithRetry';
 
@@ -17,6 +18,7 @@ export type Session = Identity & {
   store: AppStore;
   projectSync: ProjectSync;
   editQueue: EditQueue;
+  listenerPool: ListenerPool;
   /** Restores what is stored on the phone, then starts listening and sending. */
   startSync(): Promise<void>;
   stopSync(): void;
@@ -35,6 +37,7 @@ export function createSession(
   const store = createStore(api);
   const projectSync = new ProjectSync(userId, api, store);
   const editQueue = new EditQueue({ userId, api, store, projectSync, onConflict });
+  const listenerPool = new ListenerPool(api);
   // Rules allow no project query before the user document exists.
   const startProjectListeners = once(() => projectSync.startListeners());
   let stopWatchingUser: Unsubscribe = noop;
@@ -64,6 +67,7 @@ export function createSession(
     isStopped = true;
     stopWatchingUser();
     projectSync.stopListeners();
+    listenerPool.closeListeners();
     editQueue.stopSending();
   }
 
@@ -78,6 +82,7 @@ export function createSession(
     store,
     projectSync,
     editQueue,
+    listenerPool,
     stopSync,
     clearLocalData,
 

@@ -1,46 +1,38 @@
-import { useEffect, useEffectEvent, useReducer, useState } from 'react';
+import { noop } from 'es-toolkit';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 import type { DataSource } from '../api/Api';
-import { useServices } from '../context/ServicesContext';
+import { useSession } from '../context/SessionContext';
 import { useIsOnline } from '../store/hooks';
 import type { Loadable, PagedLoadable } from '../types/Loadable';
-import { watchWithRetry } from './watchWithRetry';
+import { getSourceKey } from './ListenerPool';
 
 export type LiveItems<Item> = Loadable<Item[]> & { isReconnecting: boolean };
 
-type ListenerState<Item> = { sourceKey?: string; items?: Item[]; isDisconnected: boolean };
-
 /**
- * Listens to `source` while mounted; a null source listens to nothing. The source is compared by
- * value. Items stay while only its `limit` changes, and while the connection is down.
+ * Listens to `currentSource` while mounted; a null source listens to nothing. The source is compared
+ * by value. Items stay while the connection is down.
  */
-export function useLiveItems<Item>(source: DataSource<Item> | null): LiveItems<Item> {
-  const { api } = useServices();
+export function useLiveItems<Item>(currentSource: DataSource<Item> | null): LiveItems<Item> {
+  const { listenerPool } = useSession();
   const isOnline = useIsOnline();
-  const [state, setState] = useState<ListenerState<Item>>({ isDisconnected: false });
-  const [attemptCount, retrySubscription] = useReducer((count: number) => count + 1, 0);
-  const sourceKey = JSON.stringify({ ...source, limit: undefined });
+  const [source, setSource] = useState(currentSource);
+  if (getSourceKey(source) !== getSourceKey(currentSource)) {
+    setSource(currentSource);
+  }
 
-  const subscribeToSource = useEffectEvent(() =>
-    source
-      ? watchWithRetry(api, () => source, {
-          onItems: items => setState({ sourceKey, items, isDisconnected: false }),
-          onDisconnect: () =>
-            setState(previous => ({
-              sourceKey,
-              items: previous.sourceKey === sourceKey ? previous.items : undefined,
-              isDisconnected: true,
-            })),
-        })
-      : undefined,
+  const subscribeToSource = useCallback(
+    (onChange: () => void) => (source ? listenerPool.addSubscriber(source, onChange) : noop),
+    [listenerPool, source],
   );
-  useEffect(() => subscribeToSource(), [sourceKey, source?.limit, attemptCount]);
+  const { items, isDisconnected } = useSyncExternalStore(subscribeToSource, () =>
+    listenerPool.getState(currentSource),
+  );
 
-  const isCurrent = state.sourceKey === sourceKey;
-  const isReconnecting = source !== null && (!isOnline || (isCurrent && state.isDisconnected));
+  const isReconnecting = source !== null && (!isOnline || isDisconnected);
   return {
-    data: isCurrent ? state.items : undefined,
+    data: items,
     error: isReconnecting ? { code: isOnline ? 'unreachable' : 'offline', params: {} } : undefined,
-    refetch: retrySubscription,
+    refetch: () => listenerPool.restartListener(source),
     isReconnecting,
   };
 }
@@ -51,12 +43,19 @@ const LIVE_PAGE_SIZE = 30;
 export function useLivePages<Item>(
   getSource: (limit: number) => DataSource<Item>,
 ): PagedLoadable<Item> {
-  const [limit, setLimit] = useState(LIVE_PAGE_SIZE);
-  const items = useLiveItems(getSource(limit));
-  const hasNextPage = items.data?.length === limit;
+  // The shorter list stays on screen until the longer one has loaded.
+  const [{ limit, previousItems }, setPaging] = useState<{ limit: number; previousItems?: Item[] }>(
+    {
+      limit: LIVE_PAGE_SIZE,
+    },
+  );
+  const { data, ...listener } = useLiveItems(getSource(limit));
+  const hasNextPage = data?.length === limit;
   return {
-    ...items,
+    ...listener,
+    data: data ?? previousItems,
     hasNextPage,
-    fetchNextPage: () => hasNextPage && setLimit(limit + LIVE_PAGE_SIZE),
+    fetchNextPage: () =>
+      hasNextPage && setPaging({ limit: limit + LIVE_PAGE_SIZE, previousItems: data }),
   };
 }

@@ -19,11 +19,12 @@ export function watchWithRetry<Item>(
       },
       onDisconnect: observer.onDisconnect,
       onError() {
-        observer.onDisconnect();
         failureCount += 1;
         retryTimer = setTimeout(() => {
           unsubscribe = subscribeToSource();
         }, getRetryDelay(failureCount));
+        // Called last, because it may unsubscribe.
+        observer.onDisconnect();
       },
     });
   }
