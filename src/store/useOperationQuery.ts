@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { errorDetailsSchema, type ErrorDetails } from '../domain/errors';
 import type { OperationInput, OperationName, OperationOutput } from '../domain/operations';
 import type { Loadable, PagedLoadable } from '../types/Loadable';
@@ -24,24 +24,6 @@ export function useOperationQuery<Name extends OperationName>(
     error,
     refetch: query.refetch,
   };
-}
-
-/**
- * For a form's initial values. It waits for the server, because saving a cached result would
- * undo newer changes, and then keeps that result, so that a refetch cannot close the form.
- */
-export function useFreshOperationQuery<Name extends OperationName>(
-  operation: Name,
-  input: OperationInput<Name>,
-): Loadable<OperationOutput<Name>> {
-  const [mountedAt] = useState(Date.now);
-  const [data, setData] = useState<OperationOutput<Name>>();
-  const query = operationsApi.useResultQuery(data === undefined ? { operation, input } : skipToken);
-  const error = useErrorDetails(query.isFetching ? undefined : query.error);
-  if (data === undefined && (query.fulfilledTimeStamp ?? 0) >= mountedAt) {
-    setData(query.currentData as OperationOutput<Name>);
-  }
-  return { data, error, refetch: query.refetch };
 }
 
 /** For an operation that takes a `cursor` and returns `createPageSchema`'s output. */

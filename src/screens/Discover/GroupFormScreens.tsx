@@ -14,7 +14,7 @@ import {
 import { createId } from '../../domain/ids';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
-import { useFreshOperationQuery } from '../../store/useOperationQuery';
+import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
 import { ChannelForm } from './ChannelForm';
 
 export function NewGroupScreen(): ReactElement {

@@ -9,7 +9,7 @@ import { pageFieldsSchema, type PageFields, type PageView } from '../../domain/c
 import { createId } from '../../domain/ids';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
-import { useFreshOperationQuery } from '../../store/useOperationQuery';
+import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
 import { ChannelForm } from './ChannelForm';
 
 export function NewPageScreen(): ReactElement {

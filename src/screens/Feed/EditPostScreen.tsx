@@ -6,7 +6,7 @@ import { LoadableScreen } from '../../components/LoadableScreen';
 import { isChannelDestination, type PostView } from '../../domain/community/post';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
-import { useFreshOperationQuery } from '../../store/useOperationQuery';
+import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
 import { PostEditor } from './PostEditor';
 import { usePostEditor } from './usePostEditor';
 

@@ -24,7 +24,7 @@ import { formatVnd } from '../../i18n/formatting';
 import type { ScreenProps } from '../../navigation/types';
 import { useEntities } from '../../store/projectHooks';
 import { useCallOperation } from '../../store/useCallOperation';
-import { useFreshOperationQuery } from '../../store/useOperationQuery';
+import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
 import { useToday } from '../../utils/useToday';
 
 /** The amount is read once, so that it cannot change on screen just before the user's tap. */

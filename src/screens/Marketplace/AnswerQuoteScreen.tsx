@@ -16,7 +16,7 @@ import { describeSharedDetails } from '../../i18n/marketplace/labels';
 import { joinDetails } from '../../i18n/planning/labels';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
-import { useFreshOperationQuery } from '../../store/useOperationQuery';
+import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
 
 export function AnswerQuoteScreen({ route }: ScreenProps<'AnswerQuote'>): ReactElement {
   const { t } = useTranslation();

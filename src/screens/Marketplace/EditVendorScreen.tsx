@@ -20,7 +20,7 @@ import { UploadField } from '../../features/media/UploadField';
 import { useUploads } from '../../features/media/useUploads';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
-import { useFreshOperationQuery } from '../../store/useOperationQuery';
+import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
 
 export function EditVendorScreen({ route }: ScreenProps<'EditVendor'>): ReactElement {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { createId } from '../../domain/ids';
 import { packageFormSchema, type PackageFields } from '../../domain/marketplace/servicePackage';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
-import { useFreshOperationQuery } from '../../store/useOperationQuery';
+import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
 
 export function NewPackageScreen({ route }: ScreenProps<'NewPackage'>): ReactElement {
   const [packageId] = useState(createId);

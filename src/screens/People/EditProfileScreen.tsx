@@ -15,7 +15,7 @@ import {
 } from '../../domain/community/profile';
 import { SinglePhotoField, useSinglePhoto } from '../../features/media/SinglePhotoField';
 import { useCallOperation } from '../../store/useCallOperation';
-import { useFreshOperationQuery } from '../../store/useOperationQuery';
+import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
 import { useOwnDocuments } from '../../store/useOwnDocuments';
 
 export function EditProfileScreen(): ReactElement {

@@ -8,6 +8,7 @@ import {
   createProjectScreen,
   type ProjectScreenProps,
 } from '../../../features/project/createProjectScreen';
+import { useFreshOperationQuery } from '../../../store/useFreshOperationQuery';
 import { EventsStep } from './EventsStep';
 import { GiftStep } from './GiftStep';
 import { MusicStep } from './MusicStep';
@@ -18,7 +19,6 @@ import { RsvpStep } from './RsvpStep';
 import { StoryStep } from './StoryStep';
 import { ThemeStep } from './ThemeStep';
 import { BUILDER_STEPS, useBuilder, type BuilderStep, type StepProps } from './useBuilder';
-import { useCurrentDraft } from './useCurrentDraft';
 
 const STEP_COMPONENTS: Record<BuilderStep, ComponentType<StepProps>> = {
   theme: ThemeStep,
@@ -40,7 +40,7 @@ function InvitationBuilder({
   member,
 }: ProjectScreenProps<'InvitationBuilder'>): ReactElement {
   const { t } = useTranslation();
-  const loadable = useCurrentDraft(project.id);
+  const loadable = useFreshOperationQuery('invitation.get', { projectId: project.id });
   const initialStep = BUILDER_STEPS.find(step => step === route.params.step) ?? 'theme';
 
   if (loadable.data && isCouple(member)) {
