@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, typography, type ColorName } from '../constants/theme';
@@ -18,9 +19,11 @@ export function AppText({
   return (
     <Text
       {...props}
-      style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
     />
   );
 }
+
+const colorStyles = StyleSheet.create(mapValues(colors, color => ({ color })));
 
 const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });

@@ -29,7 +29,16 @@ type SheetProps = PropsWithChildren<{
 
 const ANIMATION_MS = 200;
 
-export function Sheet({
+/** Lists hold a sheet in each row, so one is mounted only when it is first opened. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const [wasOpened, setWasOpened] = useState(props.isVisible);
+  if (props.isVisible && !wasOpened) {
+    setWasOpened(true);
+  }
+  return wasOpened ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal({
   title,
   isVisible,
   onClose,
@@ -37,18 +46,10 @@ export function Sheet({
   footer,
   hasList,
   children,
-}: SheetProps): ReactElement | null {
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isConcealed = useContext(IsConcealedContext);
-  // Lists hold a sheet in each row, so one is mounted only when it is first opened.
-  const [wasOpened, setWasOpened] = useState(isVisible);
-  if (isVisible && !wasOpened) {
-    setWasOpened(true);
-  }
-  if (!wasOpened) {
-    return null;
-  }
   return (
     <Modal
       aria-label={title}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { useAppSelector } from '../../store/hooks';
@@ -9,18 +9,24 @@ export function SyncMark({
   entityId,
   children,
 }: PropsWithChildren<{ entityId: string }>): ReactNode {
-  const { t } = useTranslation();
   const entry = useAppSelector(state => selectQueuedEditsByEntityId(state).get(entityId));
   if (!entry) {
     return children;
   }
   return (
     <>
-      <AppText variant="label" color={entry.refusal ? 'danger' : 'pending'}>
-        {t(entry.refusal ? 'sync.refused' : 'sync.pending')}
-      </AppText>
+      <SyncLabel isRefused={Boolean(entry.refusal)} />
       {children ? ' · ' : null}
       {children}
     </>
+  );
+}
+
+function SyncLabel({ isRefused }: { isRefused: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="label" color={isRefused ? 'danger' : 'pending'}>
+      {t(isRefused ? 'sync.refused' : 'sync.pending')}
+    </AppText>
   );
 }

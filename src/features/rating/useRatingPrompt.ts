@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
@@ -8,10 +8,10 @@ import { useIsOnline } from '../../store/hooks';
 
 /** Counts usage, and opens the prompt only at a launch that lands on a tab, before any task has begun. */
 export function useRatingPrompt(): { isOpen: boolean; closePrompt(): void } {
-  const isOnTabs = useIsFocused();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
-  const canPrompt = useEffectEvent(() => isOnTabs && isOnline);
+  const canPrompt = useEffectEvent(() => navigation.isFocused() && isOnline);
 
   useEffect(() => {
     async function recordLaunch(): Promise<void> {

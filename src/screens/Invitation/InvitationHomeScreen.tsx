@@ -1,6 +1,7 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadableView } from '../../components/LoadableView';
@@ -82,7 +83,9 @@ function InvitationHome({
           <LinkCard projectId={projectId} content={published} url={url} />
         </Section>
         <GuestActivitySection projectId={projectId} member={member} />
-        {isCouple(member) && <WeddingDaySection projectId={projectId} settings={settings} />}
+        <BelowTheFold>
+          {isCouple(member) && <WeddingDaySection projectId={projectId} settings={settings} />}
+        </BelowTheFold>
       </>
     );
   }

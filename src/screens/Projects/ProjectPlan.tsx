@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { Row } from '../../components/Layout';
 import { canRead } from '../../domain/project/permissions';
 import { useMember } from '../../store/projectHooks';
@@ -32,7 +33,9 @@ export function ProjectPlan({ projectId }: { projectId: string }): ReactElement 
         <AlbumsTile projectId={projectId} />
         <MembersTile projectId={projectId} />
       </Row>
-      <DueNext projectId={projectId} />
+      <BelowTheFold>
+        <DueNext projectId={projectId} />
+      </BelowTheFold>
     </>
   );
 }
