@@ -9,13 +9,13 @@ import { getTranslator } from '../../../src/i18n';
 import { uploadPhoto } from '../photos';
 import { buildSampleBudget } from '../planning/budget';
 import { seedReception } from '../planning/receptions';
-import { createProject, readEntities, sendMutations } from '../projects';
+import { readEntities, sendMutations } from '../projects';
 import type { SampleData } from '../seedSampleData';
 
 const BRIDE_RECEPTION_ID = 'vu-quy';
 
 /** Paths below `/projects/<id>`. */
-const TOOL_PATHS = {
+const PATHS = {
   ProjectHome: '',
   Tasks: '/tasks',
   Ceremonies: '/ceremonies',
@@ -23,8 +23,6 @@ const TOOL_PATHS = {
   Seating: '/seating',
   Budget: '/budget',
   Members: '/members',
-};
-const DETAIL_PATHS = {
   EditProject: '/edit',
   EditTask: '/task-editor/checklist-sendInvitations',
   EditCeremony: `/ceremony-editor/${BRIDE_RECEPTION_ID}`,
@@ -81,21 +79,12 @@ export async function seedArea(sample: SampleData): Promise<void> {
     role: 'editor',
     hasMoneyGrant: false,
   });
-  const emptyProject = await createProject(people.dat, {
-    title: 'Tiến Đạt & Mỹ Linh',
-    weddingDate: addDays(today, 300),
-  });
 
   sample.screens.push(
-    ...Object.entries({ ...TOOL_PATHS, ...DETAIL_PATHS }).map(([name, path]) => ({
+    ...Object.entries(PATHS).map(([name, path]) => ({
       name,
       path: `/projects/${projectId}${path}`,
       person: 'quan' as const,
-    })),
-    ...Object.entries(TOOL_PATHS).map(([name, path]) => ({
-      name: `${name}Empty`,
-      path: `/projects/${emptyProject.projectId}${path}`,
-      person: 'dat' as const,
     })),
     { name: 'JoinProject', path: getJoinPath(invitationId), person: 'bao' },
     { name: 'ProjectsInvited', path: '/projects', person: 'bao' },

@@ -26,11 +26,11 @@ export async function seedArea({ people, screens }: SampleData): Promise<void> {
 
   screens.push(
     { name: 'Feed', path: '/', person: 'quan' },
-    { name: 'FeedFirstRun', path: '/', person: 'kiemduyet' },
     { name: 'Discover', path: '/discover', person: 'quan' },
     { name: 'Search', path: '/search', person: 'quan' },
     { name: 'Saved', path: '/saved', person: 'quan' },
     { name: 'Profile', path: '/people/thuha', person: 'quan' },
+    { name: 'ProfileOwn', path: '/people/quan', person: 'quan' },
     { name: 'ProfileRestricted', path: '/people/chau', person: 'quan' },
     { name: 'EditProfile', path: '/edit-profile', person: 'quan' },
     { name: 'Friends', path: '/friends', person: 'quan' },

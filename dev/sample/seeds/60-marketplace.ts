@@ -34,7 +34,7 @@ const REQUESTS = [
 ];
 
 export async function seedArea(sample: SampleData): Promise<void> {
-  const { people, projectId, screens } = sample;
+  const { people, screens } = sample;
   for (const vendor of SAMPLE_VENDORS) {
     await seedVendor(people, vendor);
   }
@@ -59,7 +59,6 @@ export async function seedArea(sample: SampleData): Promise<void> {
       path: '/compare?packageIds=moc-phong-su,moc-tron-goi,may-phim-anh',
       person: 'quan',
     },
-    { name: 'ComparePackagesEmpty', path: '/compare', person: 'quan' },
     { name: 'EditVendor', path: '/pages/moc-studio/vendor', person: 'oanh' },
     { name: 'NewPackage', path: '/pages/moc-studio/new-package', person: 'oanh' },
     { name: 'EditPackage', path: '/packages/moc-tron-goi/edit', person: 'oanh' },
@@ -70,12 +69,10 @@ export async function seedArea(sample: SampleData): Promise<void> {
     },
     { name: 'RequestQuoteNoProject', path: '/pages/may-film/new-quote', person: 'kiemduyet' },
     { name: 'QuoteInbox', path: '/pages/moc-studio/quotes', person: 'oanh' },
-    { name: 'QuoteInboxEmpty', path: '/pages/tiem-hoa-nang/quotes', person: 'oanh' },
     { name: 'Quote', path: '/quotes/phim-cuoi', person: 'quan' },
     { name: 'QuoteForVendor', path: '/quotes/anh-da-lat', person: 'oanh' },
     { name: 'AnswerQuote', path: '/quotes/anh-da-lat/answer', person: 'oanh' },
     { name: 'AcceptQuote', path: '/quotes/phim-cuoi/accept', person: 'quan' },
-    { name: 'BudgetQuotes', path: `/projects/${projectId}/budget?tab=vendors`, person: 'quan' },
   );
 }
 
