@@ -8,6 +8,7 @@ import { getCurrentLanguage, getTranslator } from '.';
 
 const MILLION = 1_000_000;
 const BILLION = 1_000_000_000;
+const VIETNAMESE_LUNAR_MONTH_NAMES: Record<number, string> = { 1: 'Giêng', 12: 'Chạp' };
 
 function toVietnamMoment(timestamp: number, language: Language): Moment {
   return moment(timestamp)
@@ -36,10 +37,11 @@ export function formatLongDate(date: string, language: Language = getCurrentLang
 /** 23 tháng 10 năm Đinh Mùi. */
 export function formatLunarDate(date: string, language: Language = getCurrentLanguage()): string {
   const lunarDate = toLunarDate(date);
-  return getTranslator(language)(
-    lunarDate.leap ? 'common.lunarLeapDate' : 'common.lunarDate',
-    lunarDate,
-  );
+  const monthName = language === 'vi' ? VIETNAMESE_LUNAR_MONTH_NAMES[lunarDate.month] : undefined;
+  return getTranslator(language)(lunarDate.leap ? 'common.lunarLeapDate' : 'common.lunarDate', {
+    ...lunarDate,
+    month: monthName ?? lunarDate.month,
+  });
 }
 
 /** 11:00, in Vietnam time. */

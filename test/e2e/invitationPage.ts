@@ -15,7 +15,7 @@ export async function sendReply(page, { name, ceremonyTitle, answer = 'Sẽ đ�
 }
 
 export async function sendWish(page, authorName, text) {
-  await fillField(page, 'Tên của bạn', authorName);
+  await fillField(page, 'Tên của quý khách', authorName);
   await fillField(page, 'Lời chúc', text);
   await pressButton(page, 'Gửi lời chúc');
   await expect(page.getByRole('blockquote')).toContainText(text);

@@ -151,8 +151,9 @@ test('a vendor sets its portfolio and service area', async ({ openApp }) => {
 });
 
 test('a vendor adds an offer to a package, and later deletes the package', async ({ openApp }) => {
-  const { vendor, packageId } = await createParties();
-  const page = await openApp(vendor, `/packages/${packageId}`);
+  const { vendor, pageId } = await createParties();
+  const page = await openApp(vendor, `/pages/${pageId}`);
+  await pressButton(page, /^Phóng sự cưới/);
 
   await pressButton(page, 'Sửa gói');
   await fillField(page, 'Ưu đãi', 'Tặng ảnh cổng');

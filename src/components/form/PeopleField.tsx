@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { UserSummary } from '../../domain/account/user';
-import { matchesName } from '../../domain/names';
+import { matchesUser } from '../../domain/community/profile';
 import type { Loadable } from '../../types/Loadable';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
@@ -61,7 +61,7 @@ export function FormPeopleField<Values extends FieldValues, Output>({
         <LoadableList
           loadable={{
             ...people,
-            data: people.data?.filter(({ displayName }) => matchesName(displayName, query)),
+            data: people.data?.filter(person => matchesUser(person, query)),
           }}
           header={<SearchField label={t('common.search')} value={query} onChange={setQuery} />}
           empty={<Notice tone="neutral" message={emptyMessage} />}

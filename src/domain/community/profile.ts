@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { audienceSchema, userSummarySchema } from '../account/user';
+import { audienceSchema, userSummarySchema, type UserSummary } from '../account/user';
 import { LIMITS } from '../limits';
 import { mediaViewSchema } from '../media/media';
+import { matchesName } from '../names';
 import { createTextSchema, nameSchema, timestampSchema } from '../schemas';
 
 /** `sent` and `received` are open requests, from the viewer's side. */
@@ -33,3 +34,7 @@ export type Friendship = z.infer<typeof friendshipSchema>;
 export type Person = z.infer<typeof personSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type ProfileFields = z.infer<typeof profileFieldsSchema>;
+
+export function matchesUser({ displayName, username }: UserSummary, query: string): boolean {
+  return matchesName(`${displayName} ${username}`, query);
+}

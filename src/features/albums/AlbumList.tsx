@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -25,11 +26,20 @@ export function AlbumList({ header, ...owner }: AlbumOwner & { header?: ReactNod
         header={header}
         hasGaps
         empty={
-          <EmptyState
-            icon={Images}
-            title={t('albums.noAlbumsTitle')}
-            message={t('albums.noAlbumsMessage')}
-          />
+          // A project always has its wedding album, so its list is empty only when it is withheld.
+          owner.ownerType === 'project' ? (
+            <EmptyState
+              icon={Lock}
+              title={t('project.privatePhotosTitle')}
+              message={t('project.privatePhotosMessage')}
+            />
+          ) : (
+            <EmptyState
+              icon={Images}
+              title={t('albums.noAlbumsTitle')}
+              message={t('albums.noAlbumsMessage')}
+            />
+          )
         }
         renderItem={album => (
           <PhotoCard

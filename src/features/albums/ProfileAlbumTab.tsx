@@ -38,7 +38,7 @@ export function ProfileAlbumTab({
         <EmptyState
           icon={Images}
           title={t('albums.emptyTitle')}
-          message={t('albums.emptyMessage')}
+          message={t(isOwnProfile ? 'albums.emptyOwnProfileMessage' : 'albums.emptyMessage')}
         />
       }
     />

@@ -4,7 +4,6 @@ import { Chip, ChipBar } from '../../components/Chip';
 import { Segments } from '../../components/Segments';
 import type { Ceremony } from '../../domain/project/collections';
 import { formatShortDate } from '../../i18n/formatting';
-import { joinDetails } from '../../i18n/planning/labels';
 
 /** The value of the option that stands for every ceremony. No id is empty. */
 export const ALL_CEREMONIES = '';
@@ -29,14 +28,17 @@ export function CeremonyPicker({
   if (ceremonies.length < 2) {
     return null;
   }
+  const optionCount = ceremonies.length + (offersAll ? 1 : 0);
+  // A full bar has no room for a title and a date on one line.
+  const separator = optionCount === MAX_SEGMENT_COUNT ? '\n' : ' · ';
   const options = [
     ...(offersAll ? [{ value: ALL_CEREMONIES, label: t('common.all') }] : []),
     ...ceremonies.map(({ id, title, date }) => ({
       value: id,
-      label: joinDetails(title, formatShortDate(date)),
+      label: `${title}${separator}${formatShortDate(date)}`,
     })),
   ];
-  return options.length <= MAX_SEGMENT_COUNT ? (
+  return optionCount <= MAX_SEGMENT_COUNT ? (
     <Segments options={options} value={value} onChange={onChange} />
   ) : (
     <ChipBar>

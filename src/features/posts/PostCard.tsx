@@ -79,10 +79,11 @@ function Byline({ post, onPress }: { post: PostView; onPress(): void }): ReactEl
   const { t } = useTranslation();
   const name = getPublisherName(post);
   const audience = post.page ? t('page.title') : t(`audience.${post.audience}`);
+  // A group's name comes last, because a long one is truncated.
   const details = compact([
-    post.group?.name ?? audience,
     formatTimeAgo(post.createdAt),
     post.isEdited && t('post.edited'),
+    post.group?.name ?? audience,
   ]);
   return (
     <Touchable role="link" onPress={onPress} style={styles.byline}>

@@ -20,11 +20,12 @@ export type ProjectScreenProps<Name extends ProjectRouteName> = ScreenProps<Name
 
 /**
  * Wraps a screen whose route has a `projectId`. It renders once the project's data is loaded and
- * the member may read `scope`, so a failed load never looks like an empty list.
+ * `hasPermission` holds for `scope`, so a failed load never looks like an empty list.
  */
 export function createProjectScreen<Name extends ProjectRouteName>(
   Content: FunctionComponent<ProjectScreenProps<Name>>,
   scope: PermissionScope = 'planning',
+  hasPermission: typeof canRead = canRead,
 ): FunctionComponent<ScreenProps<Name>> {
   return function ProjectScreen(props: ScreenProps<Name>): ReactElement {
     const { t } = useTranslation();
@@ -40,10 +41,11 @@ export function createProjectScreen<Name extends ProjectRouteName>(
         ),
     );
 
-    if (isLoaded && project && member && canRead(member, scope)) {
+    if (isLoaded && project && member && hasPermission(member, scope)) {
       return <Content {...props} project={project} member={member} />;
     }
-    const error = isLoaded ? ({ code: 'notFound', params: {} } as const) : connectionError;
+    const code = canRead(member, scope) ? 'forbidden' : 'notFound';
+    const error = isLoaded ? ({ code, params: {} } as const) : connectionError;
     return (
       <Screen title={project?.title ?? t('tabs.wedding')}>
         {error ? <ErrorState error={error} /> : <LoadingState />}

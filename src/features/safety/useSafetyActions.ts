@@ -31,10 +31,18 @@ export function useSafetyActions({
   const isMuted = useIsMarked('muted', muteTarget);
 
   function getHideLabel({ targetType, label }: LabeledTarget): string {
-    if (targetType === 'post') {
-      return t('safety.hidePost');
+    switch (targetType) {
+      case 'post':
+        return t('safety.hidePost');
+      case 'comment':
+        return t('safety.hideComment');
+      case 'group':
+        return t('safety.hideGroup');
+      case 'page':
+        return t('safety.hidePage');
+      default:
+        return t('safety.hide', { name: label });
     }
-    return targetType === 'comment' ? t('safety.hideComment') : t('safety.hide', { name: label });
   }
 
   function createHideAction(target: LabeledTarget): SheetAction {

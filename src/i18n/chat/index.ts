@@ -9,8 +9,8 @@ const chat = {
   someLocked: { vi: 'Một số cuộc trò chuyện đang khóa.', en: 'Some chats are locked.' },
   noFriendsTitle: { vi: 'Không thấy bạn bè nào', en: 'No friends found' },
   noFriendsMessage: {
-    vi: 'Bạn chỉ nhắn tin được với những người đã kết bạn.',
-    en: 'You can message only people who are your friends.',
+    vi: 'Hãy kết bạn trước, rồi nhắn tin hoặc lập nhóm chat.',
+    en: 'Add someone as a friend to message them or start a group.',
   },
   noMessages: { vi: 'Chưa có tin nhắn', en: 'No messages yet' },
   sayHello: { vi: 'Hãy gửi một lời chào.', en: 'Say hello.' },

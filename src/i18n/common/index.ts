@@ -8,6 +8,7 @@ const common = {
   choose: { vi: 'Chọn', en: 'Choose' },
   clearField: { vi: 'Xóa nội dung: {{label}}', en: 'Clear: {{label}}' },
   close: { vi: 'Đóng', en: 'Close' },
+  community: { vi: 'Cộng đồng', en: 'Community' },
   continue: { vi: 'Tiếp tục', en: 'Continue' },
   copied: { vi: 'Đã sao chép', en: 'Copied' },
   decline: { vi: 'Từ chối', en: 'Decline' },
@@ -25,7 +26,7 @@ const common = {
   send: { vi: 'Gửi', en: 'Send' },
   share: { vi: 'Chia sẻ', en: 'Share' },
   undo: { vi: 'Hoàn tác', en: 'Undo' },
-  people: { vi: '{{count}} người', en: '{{count}} people', enOne: '1 person' },
+  people: { vi: '{{count}}\u00a0người', en: '{{count}}\u00a0people', enOne: '1\u00a0person' },
   millions: { vi: '{{amount}} triệu', en: '{{amount}}M ₫' },
   billions: { vi: '{{amount}} tỷ', en: '{{amount}}B ₫' },
   lunarDate: {
@@ -44,6 +45,7 @@ const common = {
   discard: { vi: 'Bỏ thay đổi', en: 'Discard' },
   loadFailed: { vi: 'Chưa tải được', en: 'Could not load this' },
   notAvailable: { vi: 'Không tìm thấy', en: 'Not found' },
+  notAllowed: { vi: 'Chưa được cấp quyền', en: 'No access' },
   crashTitle: { vi: 'Ứng dụng gặp sự cố', en: 'Something went wrong' },
   crashMessage: {
     vi: 'Những gì bạn đã lưu vẫn còn nguyên.',

@@ -3,12 +3,12 @@ export const topic = {
   photography: { vi: 'Chụp ảnh cưới', en: 'Photography' },
   venue: { vi: 'Nhà hàng, tiệc cưới', en: 'Venues and catering' },
   attire: { vi: 'Váy cưới, áo dài', en: 'Dresses and áo dài' },
-  makeup: { vi: 'Trang điểm', en: 'Makeup' },
+  makeup: { vi: 'Trang điểm', en: 'Make-up' },
   decoration: { vi: 'Hoa và trang trí', en: 'Flowers and decor' },
   ceremony: { vi: 'Tráp và nghi lễ', en: 'Gift trays and customs' },
-  stationery: { vi: 'Thiệp và quà', en: 'Cards and favors' },
+  stationery: { vi: 'Thiệp và quà', en: 'Cards and favours' },
   entertainment: { vi: 'MC và ban nhạc', en: 'MCs and music' },
-  jewelry: { vi: 'Nhẫn và trang sức', en: 'Rings and jewelry' },
+  jewelry: { vi: 'Nhẫn và trang sức', en: 'Rings and jewellery' },
   transport: { vi: 'Xe hoa', en: 'Wedding cars' },
   honeymoon: { vi: 'Trăng mật', en: 'Honeymoon' },
   family: { vi: 'Đời sống gia đình', en: 'Family life' },
@@ -80,14 +80,21 @@ export const group = {
     en: 'They will need approval to join again.',
   },
   noRequestsTitle: { vi: 'Không có ai chờ duyệt', en: 'Nobody is waiting' },
-  noRequestsMessage: { vi: 'Yêu cầu vào nhóm sẽ hiện ở đây.', en: 'Requests to join appear here.' },
+  noRequestsMessage: {
+    vi: 'Mọi người tìm tên nhóm trong Khám phá để xin vào. Yêu cầu sẽ hiện ở đây.',
+    en: 'People find the group by name in Discover. Their requests to join appear here.',
+  },
   lockedMessage: {
     vi: 'Chỉ thành viên mới xem được bài viết của nhóm.',
     en: 'Only members can see the group’s posts.',
   },
+  noneOwnMessage: {
+    vi: 'Các nhóm bạn tham gia sẽ hiện ở đây. Hãy chọn một chủ đề để tìm nhóm.',
+    en: 'Groups that you join appear here. Pick a topic to find one.',
+  },
   emptyTitle: { vi: 'Chưa thấy nhóm nào', en: 'No groups found' },
   emptyMessage: {
-    vi: 'Thử tìm cách khác, hoặc tạo nhóm của riêng bạn.',
+    vi: 'Thử tên hoặc chủ đề khác, hoặc tạo nhóm của riêng bạn.',
     en: 'Try another search, or create your own group.',
   },
 };
@@ -120,9 +127,17 @@ export const page = {
     vi: 'Không có bạn bè nào để thêm. Hãy kết bạn với người đó trước.',
     en: 'There is no friend to add. Become friends with the person first.',
   },
+  deleteVendorMessage: {
+    vi: 'Mọi bài viết, ảnh và gói dịch vụ sẽ bị xóa vĩnh viễn. Các báo giá chưa chốt sẽ bị từ chối.',
+    en: 'All of its posts, photos and packages are deleted for good. Open quotes are declined.',
+  },
+  noneOwnMessage: {
+    vi: 'Các Trang bạn theo dõi hoặc quản trị sẽ hiện ở đây. Hãy chọn một chủ đề để tìm Trang.',
+    en: 'Pages that you follow or manage appear here. Pick a topic to find one.',
+  },
   emptyTitle: { vi: 'Chưa thấy Trang nào', en: 'No Pages found' },
   emptyMessage: {
-    vi: 'Thử tìm cách khác, hoặc tạo Trang của riêng bạn.',
+    vi: 'Thử tên hoặc chủ đề khác, hoặc tạo Trang của riêng bạn.',
     en: 'Try another search, or create your own Page.',
   },
 };

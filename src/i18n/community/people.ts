@@ -51,6 +51,10 @@ export const friends = {
     en: 'Find family and friends by name or username.',
   },
   noRequestsTitle: { vi: 'Không có lời mời nào', en: 'No requests' },
+  noRequestsMessage: {
+    vi: 'Khi có người muốn kết bạn, bạn sẽ thấy ở đây.',
+    en: 'When someone asks to be your friend, they appear here.',
+  },
 };
 
 export const search = {

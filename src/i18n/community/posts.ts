@@ -6,6 +6,7 @@ export const feed = {
     vi: 'Lo đám cưới cùng hai họ, hoặc tìm bạn bè để xem chuyện cưới của mọi người.',
     en: 'Plan a wedding with both families, or find friends to follow theirs.',
   },
+  dismissWelcome: { vi: 'Ẩn lời chào', en: 'Dismiss the welcome' },
   emptyTitle: { vi: 'Bảng tin còn trống', en: 'Your feed is empty' },
   emptyMessage: {
     vi: 'Bài viết của bạn bè, nhóm và các Trang bạn theo dõi sẽ hiện ở đây.',

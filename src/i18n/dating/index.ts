@@ -1,7 +1,7 @@
 const dating = {
   title: { vi: 'Mai mối', en: 'Matchmaking' },
   forMe: { vi: 'Dành cho tôi', en: 'For me' },
-  asIntroducer: { vi: 'Tôi làm mối', en: 'I introduce' },
+  asIntroducer: { vi: 'Tôi làm mối', en: 'For friends' },
   toggle: { vi: 'Nhận lời mai mối', en: 'Open to introductions' },
   toggleHint: {
     vi: 'Tắt lúc nào cũng được: hồ sơ ẩn ngay và các lời giới thiệu tạm dừng.',
@@ -65,8 +65,16 @@ const dating = {
   introduce: { vi: 'Giới thiệu hai người', en: 'Introduce two people' },
   people: { vi: 'Hai người bạn', en: 'Two friends' },
   peopleHint: {
-    vi: 'Chỉ gồm những bạn bè cho bạn xem hồ sơ mai mối.',
+    vi: 'Chỉ hiện bạn bè đã chia sẻ hồ sơ mai mối với bạn.',
     en: 'Lists only friends who show you their dating profile.',
+  },
+  noCandidatesTitle: {
+    vi: 'Chưa đủ hai người để giới thiệu',
+    en: 'You need two friends to introduce',
+  },
+  noCandidatesMessage: {
+    vi: 'Cả hai cần là bạn bè của bạn, đã bật Mai mối và cho bạn xem hồ sơ. Hãy nhờ họ chọn bạn làm người mai mối.',
+    en: 'Both must be your friends, have matchmaking on and show you their profile. Ask them to pick you as an introducer.',
   },
   note: { vi: 'Lời nhắn cho cả hai', en: 'A note to both' },
   sendIntroduction: { vi: 'Gửi lời giới thiệu', en: 'Send introduction' },
@@ -78,10 +86,14 @@ const dating = {
   waiting: { vi: 'Đang chờ', en: 'Waiting' },
   matched: { vi: 'Đã kết nối', en: 'Matched' },
   expired: { vi: 'Hết hạn', en: 'Expired' },
-  noCardTitle: { vi: 'Không có gì để xem', en: 'Nothing to show' },
+  noCardTitle: { vi: 'Không có hồ sơ để xem', en: 'No profile to show' },
   noCardMessage: {
     vi: 'Hồ sơ mai mối chỉ hiện khi chủ hồ sơ bật và cho phép xem.',
     en: 'A dating profile appears only when its owner switches it on and shares it.',
+  },
+  noOwnCardMessage: {
+    vi: 'Hồ sơ mai mối của bạn đang ẩn. Khi bạn bật, người được bạn cho phép sẽ thấy ở đây.',
+    en: 'Your dating profile is hidden. Once you switch it on, the people you allow see it here.',
   },
   open: { vi: 'Mở mục Mai mối', en: 'Open matchmaking' },
 };

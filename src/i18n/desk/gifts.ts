@@ -49,7 +49,7 @@ export const gifts = {
   byKind: { vi: 'Theo hình thức', en: 'By kind' },
   againstBudget: { vi: 'So với ngân sách', en: 'Against the budget' },
   cost: { vi: 'Chi phí đám cưới', en: 'Wedding cost' },
-  costHint: { vi: 'Khoản chưa chốt tính theo dự kiến', en: 'Open items count as estimated' },
+  costHint: { vi: 'Khoản chưa chốt lấy theo dự tính', en: 'Open items count as estimated' },
   surplus: { vi: 'Còn dư', en: 'Left over' },
   shortfall: { vi: 'Còn thiếu', en: 'Not covered' },
   balanceHint: { vi: 'Chưa tính vàng và quà', en: 'Without gold and presents' },

@@ -33,7 +33,7 @@ export const desk = {
   },
   checkedIn: { vi: '{{name}}: {{count}} người đã đến', en: '{{name}}: {{count}} here' },
   checkInCancelled: { vi: '{{name}}: chưa đến', en: '{{name}}: not here yet' },
-  emptyTitle: { vi: 'Không có khách nào ở mục này', en: 'No guests here' },
+  emptyTitle: { vi: 'Chưa có khách ở mục này', en: 'No guests here' },
   emptyMessage: {
     vi: 'Khi khách đến, hãy tìm tên, quét thiệp hoặc thêm khách mới.',
     en: 'When a guest arrives, search their name, scan their invitation or add a walk-in.',

@@ -45,7 +45,6 @@ export const builder = {
     vi: 'Thiệp riêng hiện đúng những lễ mà khách đó được mời. Giờ và địa điểm luôn theo mục Nghi lễ.',
     en: 'A personal card shows the ceremonies that its guest is invited to. Times and venues always follow Ceremonies.',
   },
-  noVenue: { vi: 'Chưa có địa điểm', en: 'No venue yet' },
   editCeremonies: { vi: 'Sửa giờ và địa điểm', en: 'Edit times and venues' },
   story: { vi: 'Chuyện của hai bạn', en: 'Your story' },
   storyHint: {

@@ -34,7 +34,7 @@ export const cardForm = {
     en: 'Please write a wish of at most {{limit}} characters.',
   },
   wishes: { vi: 'Sổ lưu bút', en: 'Wishes' },
-  wishAuthor: { vi: 'Tên của bạn', en: 'Your name' },
+  wishAuthor: { vi: 'Tên của quý khách', en: 'Your name' },
   wishText: { vi: 'Lời chúc', en: 'Your wish' },
   submitWish: { vi: 'Gửi lời chúc', en: 'Send wish' },
   wishSaved: { vi: 'Cảm ơn lời chúc của quý khách!', en: 'Thank you for your wish!' },

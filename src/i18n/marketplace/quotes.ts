@@ -84,8 +84,8 @@ export const quoteRequest = {
   tableCountHint: { vi: 'Để 0 nếu chưa rõ.', en: 'Leave 0 if undecided.' },
   noProjectTitle: { vi: 'Hãy tạo đám cưới trước', en: 'Create your wedding first' },
   noProjectMessage: {
-    vi: 'Mỗi báo giá gắn với một đám cưới mà bạn được sửa ngân sách.',
-    en: 'Each quote belongs to a wedding whose budget you may edit.',
+    vi: 'Báo giá được ghi vào ngân sách cưới. Nếu bạn lo giúp người thân, hãy nhờ họ cho bạn xem và sửa thu chi.',
+    en: 'A quote goes into a wedding’s budget. If you are helping a couple, ask them to make you an editor with money access.',
   },
   createProject: { vi: 'Tạo đám cưới', en: 'Create wedding' },
 };

@@ -31,6 +31,10 @@ export const vendor = {
   nationwide: { vi: 'Toàn quốc', en: 'Nationwide' },
   priceOnRequest: { vi: 'Liên hệ báo giá', en: 'Price on request' },
   portfolio: { vi: 'Ảnh đã thực hiện', en: 'Portfolio' },
+  emptyPortfolioMessage: {
+    vi: 'Thêm ảnh từ những đám cưới bạn đã làm để các cặp đôi thấy phong cách của bạn.',
+    en: 'Add photos of weddings you have worked on, so that couples can see your style.',
+  },
   edit: { vi: 'Khu vực và ảnh', en: 'Area and portfolio' },
   serviceArea: { vi: 'Khu vực phục vụ', en: 'Service area' },
   openPage: { vi: 'Xem Trang {{name}}', en: 'Open the Page of {{name}}' },

@@ -21,9 +21,9 @@ export const projectMembers = {
   title: { vi: 'Thành viên', en: 'Members' },
   self: { vi: '{{name}} (bạn)', en: '{{name}} (you)' },
   role: { vi: 'Vai trò', en: 'Role' },
-  moneyGrant: { vi: 'Được xem tiền bạc', en: 'Money access' },
+  moneyGrant: { vi: 'Được xem thu chi', en: 'Money access' },
   moneyGrantHint: {
-    vi: 'Ngân sách, lịch trả, báo giá và sổ tiền mừng.',
+    vi: 'Ngân sách, lịch trả, báo giá và sổ mừng.',
     en: 'The budget, payments, quotes and gift ledger.',
   },
   invite: { vi: 'Mời thành viên', en: 'Invite member' },

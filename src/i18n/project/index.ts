@@ -6,6 +6,15 @@ const project = {
     vi: 'Khách mời, bàn tiệc, ngân sách và thiệp cưới ở cùng một nơi, để hai nhà cùng lo.',
     en: 'Guests, tables, budget and invitation in one place, shared by both families.',
   },
+  readOnlyEmpty: {
+    vi: 'Khi các thành viên khác thêm vào, bạn sẽ thấy ở đây.',
+    en: 'What the other members add appears here.',
+  },
+  privatePhotosTitle: { vi: 'Ảnh đang để riêng tư', en: 'The photos are private' },
+  privatePhotosMessage: {
+    vi: 'Hiện chỉ cô dâu chú rể xem được các album.',
+    en: 'For now, only the couple can see the albums.',
+  },
   create: { vi: 'Tạo kế hoạch cưới', en: 'Create wedding project' },
   createAnother: { vi: 'Tạo kế hoạch cưới khác', en: 'Create another project' },
   newTitle: { vi: 'Kế hoạch cưới mới', en: 'New wedding project' },
@@ -31,7 +40,7 @@ const project = {
   firstReception: { vi: 'Tiệc cưới', en: 'Wedding reception' },
   today: { vi: 'Hôm nay', en: 'Today' },
   daysToGo: { vi: 'ngày nữa', en: 'days to go', enOne: 'day to go' },
-  daysMarried: { vi: 'ngày bên nhau', en: 'days married', enOne: 'day married' },
+  daysMarried: { vi: 'ngày chung đôi', en: 'days married', enOne: 'day married' },
   delete: { vi: 'Xóa kế hoạch cưới', en: 'Delete project' },
   deleteTitle: { vi: 'Xóa “{{title}}”?', en: 'Delete “{{title}}”?' },
   deleteMessage: {

@@ -55,7 +55,7 @@ function AlbumContent({ album }: AlbumScreenProps): ReactElement {
           <EmptyState
             icon={Images}
             title={t('albums.emptyTitle')}
-            message={t('albums.emptyMessage')}
+            message={t(album.canAdd ? 'albums.emptyOwnMessage' : 'albums.emptyMessage')}
           />
         }
         renderOverlay={item => <GuestCaption item={item} />}

@@ -9,7 +9,7 @@ export function AmountRow({ label, value, leading }: AmountRowProps): ReactEleme
     <Row accessible>
       {leading}
       <Column isFlexible>
-        <AppText variant="small" color="secondary" numberOfLines={1}>
+        <AppText variant="small" color="secondary" numberOfLines={2}>
           {label}
         </AppText>
       </Column>

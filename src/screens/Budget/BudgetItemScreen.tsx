@@ -82,7 +82,7 @@ function BudgetItemDetail({
         <Section title={t('budget.payments')}>
           {payments.length === 0 && (
             <AppText variant="small" color="secondary">
-              {t('payments.emptyMessage')}
+              {t(isEditable ? 'payments.emptyMessage' : 'project.readOnlyEmpty')}
             </AppText>
           )}
           {payments.map(payment => (

@@ -42,7 +42,7 @@ export function ItemsTab({ projectId, header, isEditable }: BudgetTabProps): Rea
           <EmptyState
             icon={Wallet}
             title={t('budget.emptyTitle')}
-            message={t('budget.emptyMessage')}
+            message={t(isEditable ? 'budget.emptyMessage' : 'project.readOnlyEmpty')}
           />
         }
       />

@@ -38,7 +38,7 @@ export function PaymentsTab({ projectId, header, isEditable }: BudgetTabProps): 
           <EmptyState
             icon={CalendarClock}
             title={t('payments.emptyTitle')}
-            message={t('payments.emptyMessage')}
+            message={t(isEditable ? 'payments.emptyMessage' : 'project.readOnlyEmpty')}
           />
         }
       />

@@ -7,9 +7,9 @@ import { Linking } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
 import { formatPhone, toE164 } from '../../domain/phones';
 import type { Vendor } from '../../domain/project/collections';
+import { EntityRow } from '../../features/project/EntityRow';
 import { SyncMark } from '../../features/project/SyncMark';
 import { formatVnd } from '../../i18n/formatting';
 import { joinDetails } from '../../i18n/planning/labels';
@@ -24,7 +24,7 @@ export function VendorRow({ projectId, vendor, isEditable }: VendorRowProps): Re
   const details = joinDetails(
     vendor.service,
     pageId && t('projectVendors.onApp'),
-    vendor.contact,
+    keepNumbersUnbroken(vendor.contact),
     vendor.note,
   );
 
@@ -41,15 +41,13 @@ export function VendorRow({ projectId, vendor, isEditable }: VendorRowProps): Re
     </SyncMark>
   );
   return (
-    <ListRow
+    <EntityRow
       title={vendor.name}
       subtitle={subtitle}
       leading={<Avatar icon={Store} />}
-      onPress={
-        isEditable
-          ? () => navigation.navigate('EditProjectVendor', { projectId, vendorId: vendor.id })
-          : undefined
-      }
+      note={vendor.note}
+      isEditable={isEditable}
+      onEdit={() => navigation.navigate('EditProjectVendor', { projectId, vendorId: vendor.id })}
       actions={
         <>
           {pageId !== null && (
@@ -72,4 +70,8 @@ export function VendorRow({ projectId, vendor, isEditable }: VendorRowProps): Re
       }
     />
   );
+}
+
+function keepNumbersUnbroken(text: string): string {
+  return text.replace(/(\d) (?=\d)/g, '$1\u00a0');
 }

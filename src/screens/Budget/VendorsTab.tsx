@@ -36,7 +36,7 @@ export function VendorsTab({ projectId, header, isEditable }: BudgetTabProps): R
           <EmptyState
             icon={Store}
             title={t('projectVendors.emptyTitle')}
-            message={t('projectVendors.emptyMessage')}
+            message={t(isEditable ? 'projectVendors.emptyMessage' : 'project.readOnlyEmpty')}
           />
         }
       />

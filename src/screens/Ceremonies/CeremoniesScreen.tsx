@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../components/FloatingButton';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { getRsvpTotals } from '../../domain/planning/guestList';
@@ -40,6 +41,7 @@ function Ceremonies({
             onPress={isEditable ? () => openEditor(ceremony.id) : undefined}
           />
         ))}
+        {isEditable && ceremonies.length === 1 && <Notice message={t('ceremonies.addHint')} />}
       </ScrollContent>
       {isEditable && <FloatingButton label={t('ceremonies.add')} onPress={() => openEditor()} />}
     </Screen>

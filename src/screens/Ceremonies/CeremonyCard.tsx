@@ -5,6 +5,7 @@ import Car from 'lucide-react-native/icons/car';
 import Clock from 'lucide-react-native/icons/clock';
 import Gift from 'lucide-react-native/icons/gift';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import Wine from 'lucide-react-native/icons/wine';
 import type { ReactElement } from 'react';
@@ -12,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { colors } from '../../constants/theme';
@@ -28,7 +28,8 @@ type CeremonyCardProps = { ceremony: Ceremony; totals: RsvpTotals; onPress?(): v
 
 export function CeremonyCard({ ceremony, totals, onPress }: CeremonyCardProps): ReactElement {
   const { t } = useTranslation();
-  const { date, time, welcomeTime } = ceremony;
+  const { date, time, welcomeTime, venueName, venueAddress } = ceremony;
+  const typeLabel = t(`ceremonyType.${ceremony.type}`);
   const invitedCount = sum(Object.values(totals));
 
   return (
@@ -38,10 +39,15 @@ export function CeremonyCard({ ceremony, totals, onPress }: CeremonyCardProps): 
         <Column gap="none" isFlexible>
           <AppText variant="heading">{ceremony.title}</AppText>
           <AppText variant="small" color="secondary">
-            <SyncMark entityId={ceremony.id}>{t(`ceremonyType.${ceremony.type}`)}</SyncMark>
+            <SyncMark entityId={ceremony.id}>
+              {joinDetails(
+                typeLabel !== ceremony.title && typeLabel,
+                t(`ceremonies.${ceremony.hostSide}Hosts`),
+              )}
+            </SyncMark>
           </AppText>
         </Column>
-        <Badge label={t(`side.${ceremony.hostSide}`)} />
+        {onPress && <Pencil size={20} color={colors.primary} />}
       </Row>
       <DetailLines
         icon={Clock}
@@ -53,7 +59,7 @@ export function CeremonyCard({ ceremony, totals, onPress }: CeremonyCardProps): 
       />
       <DetailLines
         icon={MapPin}
-        lines={[ceremony.venueName || t('ceremonies.noVenue'), ceremony.venueAddress]}
+        lines={venueName || venueAddress ? [venueName, venueAddress] : [t('ceremonies.noVenue')]}
       />
       {invitedCount > 0 && (
         <DetailLines

@@ -10,7 +10,8 @@ import { LoadableList } from '../../components/LoadableList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { matchesName } from '../../domain/names';
+import { matchesUser } from '../../domain/community/profile';
+import { FindFriendsButton } from '../../features/people/FindFriendsButton';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useOperationQuery } from '../../store/useOperationQuery';
@@ -29,25 +30,29 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
       <LoadableList
         loadable={{
           ...friends,
-          data: friends.data?.filter(({ displayName }) => matchesName(displayName, query)),
+          data: friends.data?.filter(friend => matchesUser(friend, query)),
         }}
         header={
-          <>
-            <SearchField label={t('common.search')} value={query} onChange={setQuery} />
-            <Button
-              variant="secondary"
-              icon={Users}
-              label={t('chat.newGroup')}
-              onPress={() => navigation.replace('NewGroupChat')}
-            />
-          </>
+          friends.data?.length !== 0 && (
+            <>
+              <SearchField label={t('common.search')} value={query} onChange={setQuery} />
+              <Button
+                variant="secondary"
+                icon={Users}
+                label={t('chat.newGroup')}
+                onPress={() => navigation.replace('NewGroupChat')}
+              />
+            </>
+          )
         }
         empty={
           <EmptyState
             icon={UserSearch}
             title={t('chat.noFriendsTitle')}
             message={t('chat.noFriendsMessage')}
-          />
+          >
+            <FindFriendsButton />
+          </EmptyState>
         }
         renderItem={({ id, displayName, username, avatarUrl }) => (
           <ListRow

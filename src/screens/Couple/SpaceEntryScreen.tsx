@@ -10,6 +10,7 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { LoadableScreen } from '../../components/LoadableScreen';
 import {
   entryFieldsSchema,
+  entryKindSchema,
   SPACE_LIMITS,
   type EntryKind,
   type SpaceEntry,
@@ -19,6 +20,7 @@ import { createId } from '../../domain/ids';
 import type { MediaView } from '../../domain/media/media';
 import { UploadField } from '../../features/media/UploadField';
 import { useUploads } from '../../features/media/useUploads';
+import { UnavailableScreen } from '../../features/project/UnavailableScreen';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useOperationQuery } from '../../store/useOperationQuery';
 import { useLiveItems } from '../../sync/useLiveItems';
@@ -32,12 +34,14 @@ function EntryEditor({ route, space }: SpaceScreenProps<'SpaceEntry'>): ReactEle
   const entries = useLiveItems(
     entryId ? { ...getEntriesSource(space.id), documentId: entryId } : null,
   );
+  const unavailableScreen = <UnavailableScreen title={t('space.title')} />;
+
   if (!entryId) {
-    return <EntryForm kind={kind} />;
+    return entryKindSchema.options.includes(kind) ? <EntryForm kind={kind} /> : unavailableScreen;
   }
   return (
     <LoadableScreen title={t('common.edit')} loadable={entries}>
-      {([entry]) => (entry ? <StoredEntryForm entry={entry} /> : <EntryForm kind={kind} />)}
+      {([entry]) => (entry ? <StoredEntryForm entry={entry} /> : unavailableScreen)}
     </LoadableScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Column } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { showErrorToast } from '../../components/toasts';
 import { Touchable } from '../../components/Touchable';
@@ -47,10 +47,13 @@ export function SpaceHero({
           </AppText>
           {startDate ? (
             <>
-              <AppText variant="display" color="primaryOnTint">
-                {formatNumber(dayCount)}{' '}
+              <Row gap="none" isWrapping style={styles.dayCount}>
+                <AppText
+                  variant="display"
+                  color="primaryOnTint"
+                >{`${formatNumber(dayCount)} `}</AppText>
                 <AppText variant="strong">{t('space.daysTogether', { count: dayCount })}</AppText>
-              </AppText>
+              </Row>
               <AppText variant="small" color="secondary">
                 {t('space.since', { date: formatDate(startDate) })}
               </AppText>
@@ -77,6 +80,7 @@ export function SpaceHero({
 }
 
 const styles = StyleSheet.create({
+  dayCount: { alignItems: 'baseline' },
   hero: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,7 +12,7 @@ import { LoadableList } from '../../components/LoadableList';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { matchesName } from '../../domain/names';
+import { matchesUser } from '../../domain/community/profile';
 import { FindFriendsButton } from '../../features/people/FindFriendsButton';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useOperationQuery } from '../../store/useOperationQuery';
@@ -58,7 +58,9 @@ export function SpaceInvitationScreen(): ReactElement {
           }}
         />
       )}
-      <SearchField label={t('common.search')} value={query} onChange={setQuery} />
+      {candidates?.length !== 0 && (
+        <SearchField label={t('common.search')} value={query} onChange={setQuery} />
+      )}
     </>
   );
   return (
@@ -66,7 +68,7 @@ export function SpaceInvitationScreen(): ReactElement {
       <LoadableList
         loadable={{
           ...result,
-          data: candidates?.filter(({ displayName }) => matchesName(displayName, query)),
+          data: candidates?.filter(candidate => matchesUser(candidate, query)),
         }}
         header={header}
         empty={

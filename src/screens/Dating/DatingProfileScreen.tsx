@@ -18,11 +18,11 @@ import {
 import { UploadField } from '../../features/media/UploadField';
 import { useUploads } from '../../features/media/useUploads';
 import { useCallOperation } from '../../store/useCallOperation';
-import { useOperationQuery } from '../../store/useOperationQuery';
+import { useFreshOperationQuery, useOperationQuery } from '../../store/useOperationQuery';
 
 export function DatingProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const result = useOperationQuery('dating.getOwnProfile', {});
+  const result = useFreshOperationQuery('dating.getOwnProfile', {});
   return (
     <LoadableScreen title={t('dating.profile')} loadable={result}>
       {profile => <DatingProfileForm profile={profile} />}

@@ -1,12 +1,17 @@
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormPeopleField } from '../../components/form/PeopleField';
 import { FormTextField } from '../../components/form/TextField';
 import { useZodForm } from '../../components/form/useZodForm';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { introductionFieldsSchema } from '../../domain/dating/operations';
 import { createId } from '../../domain/ids';
+import { FindFriendsButton } from '../../features/people/FindFriendsButton';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useOperationQuery } from '../../store/useOperationQuery';
@@ -19,12 +24,29 @@ export function NewIntroductionScreen({
   const candidates = useOperationQuery('introduction.listCandidates', {});
   const [introductionId] = useState(createId);
   const form = useZodForm(introductionFieldsSchema, { personIds: [], note: '' });
+  const { isDirty } = form.formState;
 
   async function sendIntroduction(
     values: z.output<typeof introductionFieldsSchema>,
   ): Promise<void> {
     await callOperation('introduction.create', { ...values, introductionId });
     navigation.goBack();
+  }
+
+  if (candidates.data && candidates.data.length < 2 && !isDirty) {
+    return (
+      <Screen title={t('dating.introduce')}>
+        <ScrollContent>
+          <EmptyState
+            icon={HeartHandshake}
+            title={t('dating.noCandidatesTitle')}
+            message={t('dating.noCandidatesMessage')}
+          >
+            <FindFriendsButton />
+          </EmptyState>
+        </ScrollContent>
+      </Screen>
+    );
   }
 
   return (

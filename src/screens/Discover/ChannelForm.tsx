@@ -33,11 +33,12 @@ export function ChannelForm<Values extends FieldValues, Output extends ChannelFi
 }: ChannelFormProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const cover = useSinglePhoto(channel?.cover ?? null);
+  const isVendor = channel && 'isVendor' in channel && channel.isVendor;
   const deletion = {
     label: t(`${kind}.delete`),
     confirmation: {
       title: t('channel.deleteTitle', { name: channel?.name }),
-      message: t('channel.deleteMessage'),
+      message: t(isVendor ? 'page.deleteVendorMessage' : 'channel.deleteMessage'),
       confirmLabel: t('common.delete'),
     },
     onDelete,

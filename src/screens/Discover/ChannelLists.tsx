@@ -38,7 +38,9 @@ export function GroupList({ query, scope, header }: ChannelListProps): ReactElem
         <EmptyState
           icon={UsersRound}
           title={t('group.emptyTitle')}
-          message={t('group.emptyMessage')}
+          message={t(
+            scope === 'mine' && query === '' ? 'group.noneOwnMessage' : 'group.emptyMessage',
+          )}
         />
       }
     />
@@ -66,7 +68,13 @@ export function PageList({ query, scope, header }: ChannelListProps): ReactEleme
         />
       )}
       empty={
-        <EmptyState icon={Store} title={t('page.emptyTitle')} message={t('page.emptyMessage')} />
+        <EmptyState
+          icon={Store}
+          title={t('page.emptyTitle')}
+          message={t(
+            scope === 'mine' && query === '' ? 'page.noneOwnMessage' : 'page.emptyMessage',
+          )}
+        />
       }
     />
   );

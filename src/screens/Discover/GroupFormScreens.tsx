@@ -12,6 +12,7 @@ import {
   type GroupView,
 } from '../../domain/community/channel';
 import { createId } from '../../domain/ids';
+import { UnavailableScreen } from '../../features/project/UnavailableScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
@@ -28,7 +29,13 @@ export function EditGroupScreen({ route }: ScreenProps<'EditGroup'>): ReactEleme
   const loadable = useFreshOperationQuery('group.get', { groupId });
   return (
     <LoadableScreen title={t('group.edit')} loadable={loadable}>
-      {group => <GroupForm groupId={groupId} group={group} />}
+      {group =>
+        group.adminRole ? (
+          <GroupForm groupId={groupId} group={group} />
+        ) : (
+          <UnavailableScreen title={t('group.edit')} code="forbidden" />
+        )
+      }
     </LoadableScreen>
   );
 }

@@ -12,7 +12,7 @@ import { useActionAfterClose } from '../../components/useActionAfterClose';
 import { useSession } from '../../context/SessionContext';
 import type { UserSummary } from '../../domain/account/user';
 import type { ChannelMember } from '../../domain/community/channel';
-import { matchesName } from '../../domain/names';
+import { matchesUser } from '../../domain/community/profile';
 import { UserRow } from '../../features/people/UserRow';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
@@ -41,7 +41,8 @@ export function PageAdminsScreen({ navigation, route }: ScreenProps<'PageAdmins'
   }
 
   function renderAdmin(admin: ChannelMember): ReactElement {
-    const canRemove = isOwner || admin.id === userId;
+    const isOnlyAdmin = admins.data?.length === 1;
+    const canRemove = !isOnlyAdmin && (isOwner || admin.id === userId);
     return (
       <MemberRow
         member={admin}
@@ -89,7 +90,7 @@ function CandidateList({
   const candidates =
     friends.data &&
     differenceBy(friends.data, admins, user => user.id).filter(friend =>
-      matchesName(`${friend.displayName} ${friend.username}`, query),
+      matchesUser(friend, query),
     );
 
   return (

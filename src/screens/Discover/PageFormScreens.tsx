@@ -7,6 +7,7 @@ import { LoadableScreen } from '../../components/LoadableScreen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { pageFieldsSchema, type PageFields, type PageView } from '../../domain/community/channel';
 import { createId } from '../../domain/ids';
+import { UnavailableScreen } from '../../features/project/UnavailableScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
@@ -23,7 +24,13 @@ export function EditPageScreen({ route }: ScreenProps<'EditPage'>): ReactElement
   const loadable = useFreshOperationQuery('page.get', { pageId });
   return (
     <LoadableScreen title={t('page.edit')} loadable={loadable}>
-      {page => <PageForm pageId={pageId} page={page} />}
+      {page =>
+        page.adminRole ? (
+          <PageForm pageId={pageId} page={page} />
+        ) : (
+          <UnavailableScreen title={t('page.edit')} code="forbidden" />
+        )
+      }
     </LoadableScreen>
   );
 }

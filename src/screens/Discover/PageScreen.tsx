@@ -42,6 +42,7 @@ export function PageScreen({ route }: ScreenProps<'Page'>): ReactElement {
 
 function PageHeader({ page }: { page: PageView }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const callOperation = useCallOperation();
   const { id: pageId, isFollowed, isVendor } = page;
   const vendor = useOperationQuery('vendor.get', isVendor ? { pageId } : null);
@@ -55,13 +56,24 @@ function PageHeader({ page }: { page: PageView }): ReactElement {
       <ChannelHero channel={page} caption={details.join(' · ')} />
       <Row>
         {isVendor && <VendorButton page={page} />}
-        <Button
-          variant={isFollowed || isVendor ? 'neutral' : 'primary'}
-          isCompact
-          isFlexible={!isVendor}
-          label={t(isFollowed ? 'page.unfollow' : 'page.follow')}
-          onPress={() => callOperation('page.setFollow', { pageId, isFollowed: !isFollowed })}
-        />
+        {page.adminRole && !isFollowed ? (
+          <Button
+            variant="secondary"
+            isCompact
+            isFlexible={!isVendor}
+            icon={isVendor ? undefined : Pencil}
+            label={t('page.edit')}
+            onPress={() => navigation.navigate('EditPage', { pageId })}
+          />
+        ) : (
+          <Button
+            variant={isFollowed || isVendor ? 'neutral' : 'primary'}
+            isCompact
+            isFlexible={!isVendor}
+            label={t(isFollowed ? 'page.unfollow' : 'page.follow')}
+            onPress={() => callOperation('page.setFollow', { pageId, isFollowed: !isFollowed })}
+          />
+        )}
         {isVendor && !page.adminRole && (
           <SaveButton targetType="page" targetId={pageId} label={page.name} />
         )}

@@ -61,6 +61,11 @@ export function VendorSections({ vendor }: { vendor: VendorDetail }): ReactEleme
             )
           }
         >
+          {portfolio.length === 0 && (
+            <AppText variant="small" color="secondary">
+              {t('vendor.emptyPortfolioMessage')}
+            </AppText>
+          )}
           <MediaCollage media={portfolio} />
         </Section>
       )}

@@ -1,4 +1,4 @@
-import { isEqual, union } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import Store from 'lucide-react-native/icons/store';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
@@ -30,31 +30,36 @@ export function DestinationField({
     return <ChannelNotice {...value} />;
   }
 
-  const audienceOptions = audienceSchema.options.map((audience): Option<Destination> => ({
-    value: { audience, groupId: null, pageId: null },
-    label: t(`audience.${audience}`),
+  const audienceOptions = audienceSchema.options.map(audience => ({
+    ...toOption({ audience, groupId: null, pageId: null }, t(`audience.${audience}`)),
     description: t(`composer.${audience}Help`),
   }));
-  const groupOptions = groups.map((group): Option<Destination> => ({
-    value: { audience: 'group', groupId: group.id, pageId: null },
-    label: group.name,
+  const groupOptions = groups.map(group => ({
+    ...toOption({ audience: 'group', groupId: group.id, pageId: null }, group.name),
     description: t(`group.${group.privacy}`),
   }));
-  const options = [...audienceOptions, ...groupOptions];
   // A draft can name a group that has not loaded, for example offline.
-  const selectedOption = options.find(option => isEqual(option.value, value)) ?? {
-    value,
-    label: t('audience.group'),
-  };
+  const selectedOption = toOption(value, t('audience.group'));
+  const options = uniqBy(
+    [...audienceOptions, ...groupOptions, selectedOption],
+    option => option.value,
+  );
 
   return (
     <SelectField
       label={t('composer.audience')}
-      options={union(options, [selectedOption])}
+      options={options}
       value={selectedOption.value}
-      onChange={onChange}
+      onChange={key => onChange(options.find(option => option.value === key)?.destination ?? value)}
     />
   );
+}
+
+function toOption(
+  destination: Destination,
+  label: string,
+): Option<string> & { destination: Destination } {
+  return { value: `${destination.audience}/${destination.groupId}`, label, destination };
 }
 
 function ChannelNotice({ groupId, pageId }: Destination): ReactElement {

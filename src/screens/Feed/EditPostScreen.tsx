@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadableScreen } from '../../components/LoadableScreen';
 import { isChannelDestination, type PostView } from '../../domain/community/post';
+import { UnavailableScreen } from '../../features/project/UnavailableScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
@@ -15,7 +16,13 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactElement
   const loadable = useFreshOperationQuery('post.get', { postId: route.params.postId });
   return (
     <LoadableScreen title={t('post.edit')} loadable={loadable}>
-      {post => <EditPostForm post={post} />}
+      {post =>
+        post.canEdit ? (
+          <EditPostForm post={post} />
+        ) : (
+          <UnavailableScreen title={t('post.edit')} code="forbidden" />
+        )
+      }
     </LoadableScreen>
   );
 }

@@ -9,16 +9,14 @@ import { ComposerPrompt } from '../../features/posts/ComposerPrompt';
 import { PostList } from '../../features/posts/PostList';
 import { SearchButton } from '../../features/tabs/SearchButton';
 import { TabScreen } from '../../features/tabs/TabScreen';
-import { useAppSelector } from '../../store/hooks';
-import { useProjects } from '../../store/projectHooks';
 import { useFeed } from './useFeed';
+import { useWelcomeCard } from './useWelcomeCard';
 import { WelcomeCard } from './WelcomeCard';
 
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
   const { sort, changeSort, posts } = useFeed();
-  const isProjectListLoaded = useAppSelector(state => state.projects.isListLoaded);
-  const isFirstRun = useProjects().length === 0 && isProjectListLoaded;
+  const welcomeCard = useWelcomeCard();
 
   return (
     <TabScreen title={t('common.appName')} actions={<SearchButton />}>
@@ -27,7 +25,7 @@ export function FeedScreen(): ReactElement {
           loadable={posts}
           header={
             <>
-              {isFirstRun && <WelcomeCard />}
+              {welcomeCard.isVisible && <WelcomeCard onDismiss={welcomeCard.dismissCard} />}
               <ComposerPrompt label={t('composer.prompt')} />
               <Segments
                 options={feedSortSchema.options.map(value => ({
@@ -45,7 +43,7 @@ export function FeedScreen(): ReactElement {
               title={t('feed.emptyTitle')}
               message={t('feed.emptyMessage')}
             >
-              {!isFirstRun && <FindFriendsButton />}
+              {!welcomeCard.isVisible && <FindFriendsButton />}
             </EmptyState>
           }
         />

@@ -20,7 +20,9 @@ export function useCommentThread(postId: string): CommentThread {
   const callOperation = useCallOperation();
   const comments = useOperationPages('comment.list', { postId });
   const [collapsedIds, setCollapsedIds] = useState<string[]>([]);
-  const [repliedTo, setRepliedTo] = useState<CommentView | null>(null);
+  const [repliedToId, setRepliedToId] = useState<string>();
+  // Null again once that comment is deleted or hidden.
+  const repliedTo = comments.data?.find(({ id }) => id === repliedToId) ?? null;
   const [commentId, setCommentId] = useState(createId);
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const sentIdRef = useRef<string>(null);
@@ -42,7 +44,7 @@ export function useCommentThread(postId: string): CommentThread {
     rows: { ...comments, data: rows },
     listRef,
     repliedTo,
-    setRepliedTo,
+    setRepliedTo: comment => setRepliedToId(comment?.id),
     toggleReplies: id => setCollapsedIds(ids => xor(ids, [id])),
     async sendComment(text) {
       await callOperation('comment.create', {
@@ -53,7 +55,7 @@ export function useCommentThread(postId: string): CommentThread {
       });
       sentIdRef.current = commentId;
       setCommentId(createId());
-      setRepliedTo(null);
+      setRepliedToId(undefined);
       if (repliedTo) {
         setCollapsedIds(ids => difference(ids, [...repliedTo.ancestorIds, repliedTo.id]));
       }

@@ -41,6 +41,7 @@ function GiftLedger({
   const guests = useEntities(projectId, 'guests');
   const ceremonies = useCeremonies(projectId);
   const exportSpreadsheet = useExportSpreadsheet();
+  const isEditable = canEdit(member, 'money');
   const totals = getGiftTotals(gifts);
   const tab = params.tab === 'summary' ? 'summary' : 'entries';
   const TabContent = tab === 'summary' ? LedgerSummary : LedgerEntries;
@@ -86,10 +87,14 @@ function GiftLedger({
       ) : (
         <ScrollContent hasFloatingButton>
           <SyncBanner />
-          <EmptyState icon={Gift} title={t('gifts.emptyTitle')} message={t('gifts.emptyMessage')} />
+          <EmptyState
+            icon={Gift}
+            title={t('gifts.emptyTitle')}
+            message={t(isEditable ? 'gifts.emptyMessage' : 'project.readOnlyEmpty')}
+          />
         </ScrollContent>
       )}
-      {canEdit(member, 'money') && (
+      {isEditable && (
         <FloatingButton
           label={t('gifts.record')}
           onPress={() => navigation.navigate('RecordGifts', { projectId })}

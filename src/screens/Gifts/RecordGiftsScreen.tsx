@@ -19,20 +19,18 @@ import {
   type ProjectScreenProps,
 } from '../../features/project/createProjectScreen';
 import { SyncBanner } from '../../features/project/SyncBanner';
-import { UnavailableScreen } from '../../features/project/UnavailableScreen';
 import { describeGiftValue } from '../../i18n/desk/labels';
 import { describeGuestContact } from '../../i18n/planning/labels';
 import { useCeremonies } from '../../store/projectHooks';
 import { NewGiftForm } from './NewGiftForm';
 import { useGiftEntry } from './useGiftEntry';
 
-export const RecordGiftsScreen = createProjectScreen(RecordGifts, 'money');
+export const RecordGiftsScreen = createProjectScreen(RecordGifts, 'money', canEdit);
 
 /** Alternates between finding a giver and entering their gift, with the keyboard in use throughout. */
 function RecordGifts({
   navigation,
   project: { id: projectId },
-  member,
 }: ProjectScreenProps<'RecordGifts'>): ReactElement {
   const { t } = useTranslation();
   const ceremonies = useCeremonies(projectId);
@@ -40,9 +38,6 @@ function RecordGifts({
   const entry = useGiftEntry(projectId);
   const { giver, lastGift, typedName } = entry;
 
-  if (!canEdit(member, 'money')) {
-    return <UnavailableScreen title={t('gifts.record')} code="forbidden" />;
-  }
   if (giver) {
     return (
       <NewGiftForm projectId={projectId} ceremonyId={ceremonyId} giver={giver} entry={entry} />

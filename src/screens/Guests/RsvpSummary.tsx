@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { ChipBar } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
 import { StackedBar } from '../../components/StackedBar';
 import { Touchable } from '../../components/Touchable';
@@ -36,26 +35,24 @@ export function RsvpSummary({ totals, selectedRsvp, onSelect }: RsvpSummaryProps
           color: BAR_COLORS[rsvp],
         }))}
       />
-      <ChipBar>
-        <Row gap="none">
-          {rsvpSchema.options.map(rsvp => (
-            <Touchable
-              key={rsvp}
-              role="checkbox"
-              aria-checked={rsvp === selectedRsvp}
-              onPress={() => onSelect(rsvp === selectedRsvp ? null : rsvp)}
-              style={styles.target}
-            >
-              <View style={[styles.outline, rsvp === selectedRsvp && styles.selected]}>
-                <Badge
-                  tone={RSVP_TONES[rsvp]}
-                  label={`${t(`rsvp.${rsvp}`)} ${formatNumber(totals[rsvp])}`}
-                />
-              </View>
-            </Touchable>
-          ))}
-        </Row>
-      </ChipBar>
+      <Row gap="none" isWrapping>
+        {rsvpSchema.options.map(rsvp => (
+          <Touchable
+            key={rsvp}
+            role="checkbox"
+            aria-checked={rsvp === selectedRsvp}
+            onPress={() => onSelect(rsvp === selectedRsvp ? null : rsvp)}
+            style={styles.target}
+          >
+            <View style={[styles.outline, rsvp === selectedRsvp && styles.selected]}>
+              <Badge
+                tone={RSVP_TONES[rsvp]}
+                label={`${t(`rsvp.${rsvp}`)} ${formatNumber(totals[rsvp])}`}
+              />
+            </View>
+          </Touchable>
+        ))}
+      </Row>
     </Column>
   );
 }

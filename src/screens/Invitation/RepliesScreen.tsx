@@ -11,6 +11,7 @@ import {
 } from '../../features/project/createProjectScreen';
 import { useCeremonies } from '../../store/projectHooks';
 import { useLivePages } from '../../sync/useLiveItems';
+import { OpenInvitationButton } from './OpenInvitationButton';
 import { ReplyCard } from './ReplyCard';
 
 export const RepliesScreen = createProjectScreen(Replies);
@@ -38,7 +39,9 @@ function Replies({ navigation, project }: ProjectScreenProps<'InvitationReplies'
             icon={MailCheck}
             title={t('invitation.noRepliesTitle')}
             message={t('invitation.noRepliesMessage')}
-          />
+          >
+            <OpenInvitationButton projectId={project.id} />
+          </EmptyState>
         }
       />
     </Screen>

@@ -14,6 +14,7 @@ import {
 import { useCallOperation } from '../../store/useCallOperation';
 import { useOperationQuery } from '../../store/useOperationQuery';
 import { useLivePages } from '../../sync/useLiveItems';
+import { OpenInvitationButton } from './OpenInvitationButton';
 import { WishCard } from './WishCard';
 
 export const WishesScreen = createProjectScreen(Wishes);
@@ -55,7 +56,9 @@ function Wishes({ project, member }: ProjectScreenProps<'InvitationWishes'>): Re
             icon={MessageCircleHeart}
             title={t('invitation.noWishesTitle')}
             message={t('invitation.noWishesMessage')}
-          />
+          >
+            <OpenInvitationButton projectId={projectId} />
+          </EmptyState>
         }
       />
     </Screen>

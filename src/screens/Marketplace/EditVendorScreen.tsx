@@ -18,6 +18,7 @@ import {
 import { PROVINCES } from '../../domain/provinces';
 import { UploadField } from '../../features/media/UploadField';
 import { useUploads } from '../../features/media/useUploads';
+import { UnavailableScreen } from '../../features/project/UnavailableScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
@@ -27,7 +28,13 @@ export function EditVendorScreen({ route }: ScreenProps<'EditVendor'>): ReactEle
   const loadable = useFreshOperationQuery('vendor.get', { pageId: route.params.pageId });
   return (
     <LoadableScreen title={t('vendor.edit')} loadable={loadable}>
-      {vendor => <VendorForm vendor={vendor} />}
+      {vendor =>
+        vendor.adminRole ? (
+          <VendorForm vendor={vendor} />
+        ) : (
+          <UnavailableScreen title={t('vendor.edit')} code="forbidden" />
+        )
+      }
     </LoadableScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FormDateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormMoneyField } from '../../components/form/MoneyField';
@@ -10,6 +11,7 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { LoadableScreen } from '../../components/LoadableScreen';
 import { createId } from '../../domain/ids';
 import { packageFormSchema, type PackageFields } from '../../domain/marketplace/servicePackage';
+import { UnavailableScreen } from '../../features/project/UnavailableScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
@@ -25,9 +27,13 @@ export function EditPackageScreen({ route }: ScreenProps<'EditPackage'>): ReactE
   const loadable = useFreshOperationQuery('package.get', { packageId });
   return (
     <LoadableScreen title={t('servicePackage.edit')} loadable={loadable}>
-      {original => (
-        <PackageForm pageId={original.pageId} packageId={packageId} original={original} />
-      )}
+      {original =>
+        original.vendor.adminRole ? (
+          <PackageForm pageId={original.pageId} packageId={packageId} original={original} />
+        ) : (
+          <UnavailableScreen title={t('servicePackage.edit')} code="forbidden" />
+        )
+      }
     </LoadableScreen>
   );
 }
@@ -56,7 +62,8 @@ function PackageForm({ pageId, packageId, original }: PackageFormProps): ReactEl
 
   async function deletePackage(): Promise<void> {
     await callOperation('package.delete', { pageId, packageId });
-    navigation.dispatch(StackActions.popTo('Page', { pageId }));
+    // Leaves this form and the deleted package's screen below it.
+    navigation.dispatch(StackActions.pop(2));
   }
 
   const deletion = original && {
@@ -93,6 +100,7 @@ function PackageForm({ pageId, packageId, original }: PackageFormProps): ReactEl
         label={t('servicePackage.inclusions')}
         hint={t('servicePackage.inclusionsHint')}
         multiline
+        style={styles.inclusions}
       />
       <FormTextField
         control={control}
@@ -115,3 +123,5 @@ function PackageForm({ pageId, packageId, original }: PackageFormProps): ReactEl
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ inclusions: { minHeight: 160 } });

@@ -16,12 +16,11 @@ import {
   MEMBER_INVITATION_DAYS,
   type Access,
 } from '../../domain/planning/membership';
-import { isCouple } from '../../domain/project/permissions';
+import { canEdit } from '../../domain/project/permissions';
 import {
   createProjectScreen,
   type ProjectScreenProps,
 } from '../../features/project/createProjectScreen';
-import { UnavailableScreen } from '../../features/project/UnavailableScreen';
 import { useCallOperation } from '../../store/useCallOperation';
 import { AccessFields } from './AccessFields';
 import { useShareJoinLink } from './useShareJoinLink';
@@ -32,13 +31,9 @@ const FORM_SCHEMAS = {
   byLink: z.object({ username: z.string() }),
 };
 
-export const InviteMemberScreen = createProjectScreen(InviteMember);
+export const InviteMemberScreen = createProjectScreen(InviteMember, 'couple', canEdit);
 
-function InviteMember({
-  navigation,
-  project,
-  member,
-}: ProjectScreenProps<'InviteMember'>): ReactElement {
+function InviteMember({ navigation, project }: ProjectScreenProps<'InviteMember'>): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
   const callOperation = useCallOperation();
@@ -52,9 +47,6 @@ function InviteMember({
   const [getInvitationId] = useState(() => memoize((_requestKey: string) => createId()));
   const form = useZodForm(FORM_SCHEMAS[method], { username: '' });
 
-  if (!isCouple(member)) {
-    return <UnavailableScreen title={t('projectMembers.invite')} code="forbidden" />;
-  }
   const isLink = method === 'byLink';
   const roles = listGrantableRoles(project, userId).filter(role => !isLink || role !== 'partner');
   const access: Access = roles.includes(chosenAccess.role)

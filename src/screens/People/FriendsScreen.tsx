@@ -8,7 +8,7 @@ import { LoadableList } from '../../components/LoadableList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Segments } from '../../components/Segments';
-import { matchesName } from '../../domain/names';
+import { matchesUser } from '../../domain/community/profile';
 import { FindFriendsButton } from '../../features/people/FindFriendsButton';
 import { PersonRow } from '../../features/people/PersonRow';
 import type { ScreenProps } from '../../navigation/types';
@@ -28,12 +28,10 @@ export function FriendsScreen({ navigation }: ScreenProps<'Friends'>): ReactElem
     tab === 'friend'
       ? {
           ...friends,
-          data: friends.data?.filter(friend =>
-            matchesName(`${friend.displayName} ${friend.username}`, query),
-          ),
+          data: friends.data?.filter(friend => matchesUser(friend, query)),
         }
       : { ...requests, data: requests.data?.[tab] };
-  const noFriendsTitle = t(query === '' ? 'friends.emptyTitle' : 'search.emptyTitle');
+  const noFriendsTitle = t(friends.data?.length === 0 ? 'friends.emptyTitle' : 'search.emptyTitle');
 
   return (
     <Screen
@@ -66,7 +64,7 @@ export function FriendsScreen({ navigation }: ScreenProps<'Friends'>): ReactElem
               value={tab}
               onChange={setTab}
             />
-            {tab === 'friend' && (
+            {tab === 'friend' && friends.data?.length !== 0 && (
               <SearchField label={t('friends.filter')} value={query} onChange={setQuery} />
             )}
           </>
@@ -76,7 +74,7 @@ export function FriendsScreen({ navigation }: ScreenProps<'Friends'>): ReactElem
           <EmptyState
             icon={UsersRound}
             title={tab === 'friend' ? noFriendsTitle : t('friends.noRequestsTitle')}
-            message={t('friends.emptyMessage')}
+            message={t(tab === 'received' ? 'friends.noRequestsMessage' : 'friends.emptyMessage')}
           >
             <FindFriendsButton />
           </EmptyState>

@@ -7,6 +7,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useSession } from '../../context/SessionContext';
 import { buildUpdate } from '../../domain/edits/mutations';
 import { newProjectSchema } from '../../domain/project/operations';
+import { canEdit } from '../../domain/project/permissions';
 import { useUploads } from '../../features/media/useUploads';
 import {
   createProjectScreen,
@@ -18,7 +19,7 @@ import { CoverField } from './CoverField';
 import { ProjectFields, type ProjectValues } from './ProjectFields';
 import { useReschedule } from './useReschedule';
 
-export const EditProjectScreen = createProjectScreen(EditProject);
+export const EditProjectScreen = createProjectScreen(EditProject, 'couple', canEdit);
 
 function EditProject({
   navigation,

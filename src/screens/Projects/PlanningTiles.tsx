@@ -60,12 +60,13 @@ export function GuestsTile({ projectId }: TileProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const totals = getRsvpTotals(useEntities(projectId, 'guests'), useCeremonies(projectId));
+  const invitedCount = sum(Object.values(totals));
   return (
     <ToolTile
       icon={Users}
       title={t('guests.title')}
-      figure={`${totals.yes}/${sum(Object.values(totals))}`}
-      caption={t('projectHome.peopleAccepted')}
+      figure={`${totals.yes}/${invitedCount}`}
+      caption={t(invitedCount > 0 ? 'projectHome.peopleAccepted' : 'projectHome.startGuests')}
       onPress={() => navigation.navigate('Guests', { projectId })}
     />
   );
@@ -80,7 +81,9 @@ export function SeatingTile({ projectId }: TileProps): ReactElement {
     ({ id, type }) => type === 'reception' || tables.some(table => table.ceremonyId === id),
   );
   const unseatedCount = sumBy(seatedCeremonies, ({ id }) => countUnseatedPeople(guests, id));
-  const settledCaption = t(guests.length > 0 ? 'projectHome.allSeated' : 'guests.emptyTitle');
+  const settledCaption = t(
+    guests.length > 0 ? 'projectHome.allSeated' : 'projectHome.startSeating',
+  );
   return (
     <ToolTile
       icon={Armchair}
@@ -109,7 +112,7 @@ export function BudgetTile({ projectId }: TileProps): ReactElement {
       caption={
         items.length > 0
           ? t('projectHome.budgetRemaining', { amount: formatShortVnd(estimated) })
-          : t('budget.emptyTitle')
+          : t('projectHome.startBudget')
       }
       needsAttention={remaining < 0}
       onPress={() => navigation.navigate('Budget', { projectId })}
@@ -126,7 +129,7 @@ export function MembersTile({ projectId }: TileProps): ReactElement {
       icon={HeartHandshake}
       title={t('projectMembers.title')}
       figure={t('common.people', { count: memberCount })}
-      caption={t('projectHome.planTogether')}
+      caption={t(memberCount > 1 ? 'projectHome.planTogether' : 'projectHome.startMembers')}
       onPress={() => navigation.navigate('Members', { projectId })}
     />
   );

@@ -12,12 +12,17 @@ export function InvitationTile({ projectId }: TileProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = useInvitationSummary(projectId);
+  const isUnpublished = summary?.state === 'none' || summary?.state === 'draft';
   return (
     <ToolTile
       icon={MailOpen}
       title={t('invitation.title')}
       figure={summary && t(`invitationState.${summary.state}`)}
-      caption={summary && t('invitation.wishCount', { count: summary.wishCount })}
+      caption={
+        isUnpublished
+          ? t('projectHome.startInvitation')
+          : summary && t('invitation.wishCount', { count: summary.wishCount })
+      }
       onPress={() => navigation.navigate('InvitationHome', { projectId })}
     />
   );
@@ -28,18 +33,20 @@ export function AlbumsTile({ projectId }: TileProps): ReactElement {
   const navigation = useNavigation();
   const albums = useOperationQuery('album.list', { ownerType: 'project', ownerId: projectId }).data
     ?.albums;
+  const photoCount = sumBy(albums ?? [], album => album.itemCount);
   const pendingCount = sumBy(albums ?? [], album => album.pendingCount);
   return (
     <ToolTile
       icon={Images}
       title={t('albums.title')}
-      figure={
-        albums && t('projectHome.photoCount', { count: sumBy(albums, album => album.itemCount) })
-      }
+      figure={albums && t('projectHome.photoCount', { count: photoCount })}
       caption={
         pendingCount > 0
           ? t('projectHome.photosPending', { count: pendingCount })
-          : albums && t('projectHome.albumCount', { count: albums.length })
+          : albums &&
+            t(photoCount > 0 ? 'projectHome.albumCount' : 'projectHome.startAlbums', {
+              count: albums.length,
+            })
       }
       needsAttention={pendingCount > 0}
       onPress={() => navigation.navigate('ProjectAlbums', { projectId })}

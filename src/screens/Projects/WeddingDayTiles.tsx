@@ -42,7 +42,7 @@ export function GiftsTile({ projectId }: TileProps): ReactElement {
       caption={
         goldHundredths > 0
           ? `+ ${describeGold(goldHundredths, t)}`
-          : t('gifts.giftCount', { count: giftCount })
+          : t(giftCount > 0 ? 'gifts.giftCount' : 'projectHome.startGifts', { count: giftCount })
       }
       onPress={() => navigation.navigate('GiftLedger', { projectId })}
     />

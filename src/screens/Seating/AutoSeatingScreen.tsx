@@ -23,6 +23,7 @@ import {
   getCommonCapacity,
   type Party,
 } from '../../domain/planning/seatingPlan';
+import { canEdit } from '../../domain/project/permissions';
 import { SplitPartySheet } from '../../features/guests/SplitPartySheet';
 import { useSeatingPlan } from '../../features/guests/useSeatingPlan';
 import {
@@ -34,7 +35,7 @@ import { useUndoAutoSeating } from './useUndoAutoSeating';
 
 const MAX_OVERSIZED_NOTICES = 3;
 
-export const AutoSeatingScreen = createProjectScreen(AutoSeating);
+export const AutoSeatingScreen = createProjectScreen(AutoSeating, 'planning', canEdit);
 
 /** Previews a proposal. Nothing is saved until it is applied. */
 function AutoSeating({

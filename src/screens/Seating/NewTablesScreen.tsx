@@ -17,6 +17,7 @@ import {
   getLabelPrefix,
   getNextTableNumber,
 } from '../../domain/planning/seatingPlan';
+import { canEdit } from '../../domain/project/permissions';
 import {
   MAX_NEW_TABLE_COUNT,
   MAX_TABLE_CAPACITY,
@@ -32,7 +33,7 @@ import { useSaveEdit } from '../../store/projectHooks';
 
 const COMMON_CAPACITIES = [6, 8, 10, 12];
 
-export const NewTablesScreen = createProjectScreen(NewTables);
+export const NewTablesScreen = createProjectScreen(NewTables, 'planning', canEdit);
 
 function NewTables({
   navigation,

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckButton } from '../../components/CheckButton';
-import { ListRow } from '../../components/ListRow';
 import type { Project, Task } from '../../domain/project/collections';
 import { DueDateText } from '../../features/project/DueDateText';
+import { EntityRow } from '../../features/project/EntityRow';
 import { SyncMark } from '../../features/project/SyncMark';
 import { useUndoableUpdate } from '../../features/project/useUndoableUpdate';
 import { joinDetails } from '../../i18n/planning/labels';
@@ -38,14 +38,12 @@ export function TaskRow({ project, task, today, isEditable }: TaskRowProps): Rea
     </SyncMark>
   );
   return (
-    <ListRow
+    <EntityRow
       title={title}
       subtitle={subtitle}
-      onPress={
-        isEditable
-          ? () => navigation.navigate('EditTask', { projectId: project.id, taskId: task.id })
-          : undefined
-      }
+      note={task.note}
+      isEditable={isEditable}
+      onEdit={() => navigation.navigate('EditTask', { projectId: project.id, taskId: task.id })}
       actions={
         isEditable && (
           <CheckButton

@@ -87,7 +87,11 @@ function Tasks({ navigation, route, project, member }: ProjectScreenProps<'Tasks
         message={t('tasks.noMatchMessage')}
       />
     ) : (
-      <EmptyState icon={ListChecks} title={t('tasks.emptyTitle')} message={t('tasks.emptyMessage')}>
+      <EmptyState
+        icon={ListChecks}
+        title={t('tasks.emptyTitle')}
+        message={t(isEditable ? 'tasks.emptyMessage' : 'project.readOnlyEmpty')}
+      >
         {isEditable && (
           <Button variant="secondary" label={t('tasks.addChecklist')} onPress={addMissingTasks} />
         )}

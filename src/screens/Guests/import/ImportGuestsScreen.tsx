@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { DiscardGuard } from '../../../components/form/DiscardGuard';
 import type { TextSheet } from '../../../domain/planning/spreadsheet';
+import { canEdit } from '../../../domain/project/permissions';
 import {
   createProjectScreen,
   type ProjectScreenProps,
@@ -10,7 +11,7 @@ import { ImportProgress } from './ImportProgress';
 import { ImportSource } from './ImportSource';
 import type { StartedImport } from './useImportPreview';
 
-export const ImportGuestsScreen = createProjectScreen(ImportGuests);
+export const ImportGuestsScreen = createProjectScreen(ImportGuests, 'planning', canEdit);
 
 /** Three steps: choose a file or paste text, review the rows, and wait for the server. */
 function ImportGuests({ project }: ProjectScreenProps<'ImportGuests'>): ReactElement {

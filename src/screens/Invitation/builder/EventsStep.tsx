@@ -102,7 +102,7 @@ export function EventsStep({ builder }: StepProps): ReactElement {
           <CheckRow
             key={id}
             title={title}
-            subtitle={`${time} · ${formatLongDate(date)}\n${venueName || venueAddress || t('builder.noVenue')}`}
+            subtitle={`${time} · ${formatLongDate(date)}\n${venueName || venueAddress || t('ceremonies.noVenue')}`}
             isChecked={ceremonyIds.value.includes(id)}
             onPress={() => ceremonyIds.onChange(xor(ceremonyIds.value, [id]))}
           />

@@ -1,9 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, LoadableView } from '../../../components/LoadableView';
-import { Screen } from '../../../components/Screen';
+import { LoadableScreen } from '../../../components/LoadableScreen';
 import type { InvitationView } from '../../../domain/invitation/operations';
-import { isCouple } from '../../../domain/project/permissions';
+import { canEdit } from '../../../domain/project/permissions';
 import {
   createProjectScreen,
   type ProjectScreenProps,
@@ -32,30 +31,22 @@ const STEP_COMPONENTS: Record<BuilderStep, ComponentType<StepProps>> = {
   publish: PublishStep,
 };
 
-export const InvitationBuilderScreen = createProjectScreen(InvitationBuilder);
+export const InvitationBuilderScreen = createProjectScreen(InvitationBuilder, 'couple', canEdit);
 
 function InvitationBuilder({
   route,
   project,
-  member,
 }: ProjectScreenProps<'InvitationBuilder'>): ReactElement {
   const { t } = useTranslation();
   const loadable = useFreshOperationQuery('invitation.get', { projectId: project.id });
   const initialStep = BUILDER_STEPS.find(step => step === route.params.step) ?? 'theme';
 
-  if (loadable.data && isCouple(member)) {
-    return (
-      <BuilderSteps projectId={project.id} invitation={loadable.data} initialStep={initialStep} />
-    );
-  }
   return (
-    <Screen title={t('invitation.edit')}>
-      {isCouple(member) ? (
-        <LoadableView loadable={loadable}>{() => null}</LoadableView>
-      ) : (
-        <ErrorState error={{ code: 'forbidden', params: {} }} />
+    <LoadableScreen title={t('invitation.edit')} loadable={loadable}>
+      {invitation => (
+        <BuilderSteps projectId={project.id} invitation={invitation} initialStep={initialStep} />
       )}
-    </Screen>
+    </LoadableScreen>
   );
 }
 
