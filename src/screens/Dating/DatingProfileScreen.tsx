@@ -18,7 +18,8 @@ import {
 import { UploadField } from '../../features/media/UploadField';
 import { useUploads } from '../../features/media/useUploads';
 import { useCallOperation } from '../../store/useCallOperation';
-import { useFreshOperationQuery, useOperationQuery } from '../../store/useOperationQuery';
+import { useFreshOperationQuery } from '../../store/useFreshOperationQuery';
+import { useOperationQuery } from '../../store/useOperationQuery';
 
 export function DatingProfileScreen(): ReactElement {
   const { t } = useTranslation();
