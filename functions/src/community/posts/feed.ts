@@ -48,6 +48,7 @@ async function readRankedPage(context: ViewerContext, cursor: FeedCursor): Promi
     createFeedQueries(context).map(query => query.where('score', '>', 0).orderBy('score', 'desc')),
     { getRank: post => getScore(post, now), getRankBound: post => post.score * SCORE_TOLERANCE },
     cursor.rankedIds,
+    cursor.rankedIds.length,
   );
   const rankedIds = [...cursor.rankedIds, ...posts.map(post => post.id)];
 

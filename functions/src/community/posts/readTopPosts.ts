@@ -21,16 +21,18 @@ type Batch = { posts: Post[]; remainder: (Stream & { rankBound: number }) | null
 /**
  * Returns the exact top page of the union of `queries`. It reads each query a batch at a time,
  * and stops reading one when nothing that is left in it can outrank the page's last post.
+ * `expectedSkipCount` is the number of `skippedIds` that the queries are likely to return.
  */
 export async function readTopPosts(
   queries: Query[],
   ranking: Ranking,
   skippedIds: string[],
+  expectedSkipCount: number = 0,
 ): Promise<Post[]> {
   const skippedIdSet = new Set(skippedIds);
   const batchSize = Math.max(
     MIN_BATCH_SIZE,
-    Math.ceil((PAGE_SIZE * OVERFETCH_FACTOR) / queries.length),
+    Math.ceil((PAGE_SIZE * OVERFETCH_FACTOR + expectedSkipCount) / queries.length),
   );
   let streams: Stream[] = queries.map(query => ({ query, batchSize }));
   let topPosts: Post[] = [];
