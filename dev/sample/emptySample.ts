@@ -82,7 +82,6 @@ async function seedProject(owner: Account): Promise<ScreenPaths> {
     Members: `${projectPath}/members`,
     InvitationHome: `${projectPath}/invitation`,
     InvitationBuilder: `${projectPath}/invitation/edit`,
-    UnpublishedSendInvitations: `${projectPath}/invitation/send`,
     Desk: `${projectPath}/desk`,
     GiftLedger: `${projectPath}/gifts`,
     RecordGifts: `${projectPath}/gift-entry`,

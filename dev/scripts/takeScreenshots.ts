@@ -96,6 +96,9 @@ async function captureOtherSegments(page: Page, name: string, language: string):
 
 async function captureScreen(page: Page, name: string, language: string): Promise<void> {
   await waitForContent(page);
+  for (const frame of page.mainFrame().childFrames()) {
+    await frame.waitForURL(/^http/);
+  }
   for (const width of values.width) {
     await page.setViewportSize({ ...PHONE_VIEWPORT, width: Number(width) });
     await page.waitForTimeout(SETTLE_DELAY_MS);

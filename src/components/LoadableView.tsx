@@ -45,7 +45,11 @@ export function ErrorState({
   const { t } = useTranslation();
   if (error.code === 'notFound' || error.code === 'forbidden') {
     return (
-      <EmptyState icon={SearchX} title={t('common.notAvailable')} message={translateError(error)} />
+      <EmptyState
+        icon={SearchX}
+        title={t(error.code === 'forbidden' ? 'common.notAllowed' : 'common.notAvailable')}
+        message={translateError(error)}
+      />
     );
   }
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radii, shadows, spacing } from '../constants/theme';
@@ -42,9 +42,9 @@ function ToastCard({
   return (
     <Row gap="md" role="alert" style={styles.card}>
       <View style={[styles.pill, { backgroundColor: colors[tone] }]} />
-      <AppText variant="label" style={styles.message}>
-        {message}
-      </AppText>
+      <Pressable accessible={false} onPress={() => Toast.hide()} style={styles.message}>
+        <AppText variant="label">{message}</AppText>
+      </Pressable>
       {shownAction && (
         <Button variant="text" isCompact label={shownAction.label} onPress={runAction} />
       )}
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   pill: { width: 6, height: 32, borderRadius: radii.round },
-  message: { flex: 1 },
+  message: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -36,7 +36,6 @@ test('a package that a vendor lists becomes a line in the budget of a couple', a
   const vendorPage = await openApp(vendor, `/pages/${pageId}`);
 
   await test.step('the Page becomes a vendor and lists packages', async () => {
-    await pressButton(vendorPage, `Tùy chọn: Mộc ${uniqueWord}`);
     await pressButton(vendorPage, 'Sửa Trang');
     await vendorPage.getByRole('switch').click();
     await pressButton(vendorPage, 'Lưu');

@@ -75,9 +75,12 @@ test.each([...TAB_NAMES, ...Object.keys(areaRoutes)])(
   '%s renders the sample data on React Native',
   async name => {
     const sample = sampleScreens.find(entry => entry.name === name);
-    const failureTitles = ['common.crashTitle', 'common.loadFailed', 'common.notAvailable'].map(
-      key => i18n.t(key),
-    );
+    const failureTitles = [
+      'common.crashTitle',
+      'common.loadFailed',
+      'common.notAvailable',
+      'common.notAllowed',
+    ].map(key => i18n.t(key));
 
     mountApp(sample.path, createSampleApi(sample.person));
     await waitForIdleBackend();

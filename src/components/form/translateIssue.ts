@@ -22,8 +22,9 @@ export function translateIssue(issue: z.core.$ZodIssue): string {
         limit: formatNumber(Number(issue.minimum)),
       });
     case 'invalid_type':
-    case 'invalid_value':
       return i18n.t('validation.required');
+    case 'invalid_value':
+      return i18n.t('validation.choiceRequired');
     default:
       return i18n.t('validation.invalid');
   }

@@ -1,11 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import Armchair from 'lucide-react-native/icons/armchair';
 import Split from 'lucide-react-native/icons/split';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CheckMark } from '../../components/CheckRow';
+import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { SearchListSheet } from '../../components/SearchListSheet';
+import { Sheet } from '../../components/Sheet';
 import { useMountedSheet } from '../../components/useMountedSheet';
 import { matchesName } from '../../domain/names';
 import { getAddressedName } from '../../domain/invitation/invitation';
@@ -19,6 +23,7 @@ import { useSeatingPlan } from './useSeatingPlan';
 export function SeatPartySheet(props: PartySheetProps): ReactElement {
   const { projectId, ceremonyId, party, onDismiss } = props;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { tables } = useSeatingPlan(projectId, ceremonyId);
   const seatGuest = useSeatGuest(projectId);
   const [query, setQuery] = useState('');
@@ -30,6 +35,25 @@ export function SeatPartySheet(props: PartySheetProps): ReactElement {
 
   if (step === 'splitting') {
     return <SplitPartySheet {...props} />;
+  }
+
+  if (tables.length === 0) {
+    return (
+      <Sheet {...sheetProps} title={t('seating.assignTable')}>
+        <EmptyState
+          icon={Armchair}
+          title={t('seating.emptyTitle')}
+          message={t('seating.emptyMessage')}
+        >
+          <Button
+            label={t('seating.addTables')}
+            onPress={() =>
+              closeAndRun(() => navigation.navigate('NewTables', { projectId, ceremonyId }))
+            }
+          />
+        </EmptyState>
+      </Sheet>
+    );
   }
 
   function requestSplit(): void {

@@ -55,6 +55,7 @@ const common = {
 
 const validation = {
   required: { vi: 'Vui lòng điền mục này.', en: 'Please fill this in.' },
+  choiceRequired: { vi: 'Vui lòng chọn một mục.', en: 'Please choose one.' },
   invalid: { vi: 'Nội dung này chưa đúng.', en: 'This is not valid.' },
   tooLong: { vi: 'Tối đa {{limit}} ký tự.', en: 'At most {{limit}} characters.' },
   tooShort: { vi: 'Cần ít nhất {{limit}} ký tự.', en: 'At least {{limit}} characters.' },

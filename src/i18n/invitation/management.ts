@@ -111,10 +111,13 @@ export const invitation = {
   isSent: { vi: 'Đã gửi thiệp', en: 'Invitation sent' },
   sentOn: { vi: 'Đã gửi {{date}}', en: 'Sent {{date}}' },
   notSent: { vi: 'Chưa gửi', en: 'Not sent' },
-  noGuestsTitle: { vi: 'Không có khách nào ở đây', en: 'No guests here' },
+  addGuestsFirst: {
+    vi: 'Hãy lập danh sách khách trước. Mỗi khách sẽ có một tấm thiệp ghi đúng tên mình.',
+    en: 'Make your guest list first. Each guest then gets a card with their own name.',
+  },
   noGuestsMessage: {
-    vi: 'Hãy đổi bộ lọc, hoặc thêm khách trong mục Khách mời.',
-    en: 'Change the filter, or add people to your guest list.',
+    vi: 'Thử tên khác hoặc xem mục Tất cả.',
+    en: 'Try another name, or look under All.',
   },
   searchGuests: { vi: 'Tìm tên hoặc số điện thoại', en: 'Search by name or phone' },
   selectAll: { vi: 'Chọn tất cả ({{total}})', en: 'Select all ({{total}})' },

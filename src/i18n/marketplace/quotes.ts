@@ -19,6 +19,7 @@ export const quote = {
     vi: 'Bạn sẽ được báo khi có cặp đôi hỏi giá hoặc chốt báo giá.',
     en: 'You are notified when a couple asks for a quote or accepts one.',
   },
+  updatePage: { vi: 'Cập nhật gói và ảnh', en: 'Update packages and photos' },
   customer: { vi: 'Khách hàng', en: 'A customer' },
   request: { vi: 'Yêu cầu', en: 'Request' },
   noPackage: { vi: 'Tư vấn theo yêu cầu', en: 'Custom request' },

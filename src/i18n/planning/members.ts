@@ -52,6 +52,10 @@ export const projectMembers = {
     vi: 'Mời bố mẹ và người thân để hai nhà cùng lo một danh sách.',
     en: 'Invite parents and relatives, so that both families share one list.',
   },
+  noPartner: {
+    vi: 'Mời người ấy với vai trò Bạn đời, rồi mời bố mẹ hai bên cùng lo.',
+    en: 'Invite your other half as Partner, then the parents on both sides.',
+  },
   expires: { vi: 'Hết hạn {{date}}', en: 'Expires {{date}}' },
   revoke: { vi: 'Thu hồi', en: 'Revoke' },
   revokeTitle: { vi: 'Thu hồi lời mời?', en: 'Revoke this invitation?' },

@@ -51,19 +51,24 @@ export function EntryList({
     isEqual,
   );
 
+  const hasOnlyCeremonies =
+    kind === 'memory' && ceremonies.length > 0 && entries.data?.every(entry => entry.kind !== kind);
+  const emptyState = (
+    <EmptyState
+      icon={KIND_ICONS[kind]}
+      title={t('spaceEmpty.title')}
+      message={t(`spaceEmpty.${kind}`)}
+    />
+  );
+
   return (
     <>
       <LiveList
         loadable={{ ...entries, data: entries.data && listItems(kind, entries.data, ceremonies) }}
         header={header}
         hasGaps
-        empty={
-          <EmptyState
-            icon={KIND_ICONS[kind]}
-            title={t('spaceEmpty.title')}
-            message={t(`spaceEmpty.${kind}`)}
-          />
-        }
+        empty={emptyState}
+        ListFooterComponent={hasOnlyCeremonies ? emptyState : null}
         renderItem={item =>
           'projectId' in item ? (
             <CeremonyCard ceremony={item} />

@@ -70,7 +70,11 @@ function Guests({
         <Button variant="secondary" label={t('guests.clearFilter')} onPress={view.resetView} />
       </EmptyState>
     ) : (
-      <EmptyState icon={Users} title={t('guests.emptyTitle')} message={t('guests.emptyMessage')}>
+      <EmptyState
+        icon={Users}
+        title={t('guests.emptyTitle')}
+        message={t(isEditable ? 'guests.emptyMessage' : 'project.readOnlyEmpty')}
+      >
         {isEditable && (
           <Button
             variant="secondary"

@@ -30,7 +30,11 @@ export function GuestActivitySection({
         <ListRow
           icon={Send}
           title={t('invitation.sendToGuests')}
-          subtitle={t('invitation.sentCount', { sentCount, total: guests.length })}
+          subtitle={
+            guests.length > 0
+              ? t('invitation.sentCount', { sentCount, total: guests.length })
+              : t('guests.emptyTitle')
+          }
           onPress={() => navigation.navigate('SendInvitations', { projectId })}
         />
       )}

@@ -9,8 +9,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ItemList } from '../../components/ItemList';
 import { ListRow } from '../../components/ListRow';
-import { ErrorState } from '../../components/LoadableView';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { SearchField } from '../../components/SearchField';
 import { Segments } from '../../components/Segments';
 import { toVietnamDate } from '../../domain/dates';
@@ -23,21 +23,22 @@ import {
   type ProjectScreenProps,
 } from '../../features/project/createProjectScreen';
 import { formatShortDate } from '../../i18n/formatting';
+import { useEntities } from '../../store/projectHooks';
 import { PublishedInvitationGate } from './PublishedInvitationGate';
 import { SendActions } from './SendActions';
 import { SendResultList } from './SendResultList';
 import { useRecipientSelection } from './useRecipientSelection';
 
-export const SendInvitationsScreen = createProjectScreen(SendInvitations);
+export const SendInvitationsScreen = createProjectScreen(SendInvitations, 'planning', canEdit);
 
 function SendInvitations({
   navigation,
   project,
-  member,
 }: ProjectScreenProps<'SendInvitations'>): ReactElement {
   const { t } = useTranslation();
   const projectId = project.id;
   const title = t('invitation.sendToGuests');
+  const hasGuests = useEntities(projectId, 'guests').length > 0;
   const selection = useRecipientSelection(projectId);
   const { visibleGuests, selectedIds, setSelected } = selection;
   const [results, setResults] = useState<SendResult[] | null>(null);
@@ -80,10 +81,21 @@ function SendInvitations({
     );
   }
 
-  if (!canEdit(member, 'planning')) {
+  if (!hasGuests) {
     return (
       <Screen title={title}>
-        <ErrorState error={{ code: 'forbidden', params: {} }} />
+        <ScrollContent>
+          <EmptyState
+            icon={Users}
+            title={t('guests.emptyTitle')}
+            message={t('invitation.addGuestsFirst')}
+          >
+            <Button
+              label={t('guests.add')}
+              onPress={() => navigation.navigate('Guests', { projectId }, { pop: true })}
+            />
+          </EmptyState>
+        </ScrollContent>
       </Screen>
     );
   }
@@ -143,7 +155,7 @@ function SendInvitations({
             empty={
               <EmptyState
                 icon={Users}
-                title={t('invitation.noGuestsTitle')}
+                title={t('guests.noMatchTitle')}
                 message={t('invitation.noGuestsMessage')}
               />
             }

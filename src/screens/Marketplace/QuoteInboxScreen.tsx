@@ -1,6 +1,7 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { Chip, ChipBar } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadableList } from '../../components/LoadableList';
@@ -11,7 +12,7 @@ import { useQuoteUpdates } from '../../features/marketplace/useQuoteUpdates';
 import type { ScreenProps } from '../../navigation/types';
 import { useOperationPages } from '../../store/useOperationQuery';
 
-export function QuoteInboxScreen({ route }: ScreenProps<'QuoteInbox'>): ReactElement {
+export function QuoteInboxScreen({ navigation, route }: ScreenProps<'QuoteInbox'>): ReactElement {
   const { t } = useTranslation();
   const [state, setState] = useState<QuoteState>('requested');
   const quotes = useOperationPages('quote.listForVendor', { pageId: route.params.pageId, state });
@@ -38,7 +39,13 @@ export function QuoteInboxScreen({ route }: ScreenProps<'QuoteInbox'>): ReactEle
             icon={Inbox}
             title={t('quote.emptyInboxTitle')}
             message={t('quote.emptyInboxMessage')}
-          />
+          >
+            <Button
+              variant="secondary"
+              label={t('quote.updatePage')}
+              onPress={() => navigation.navigate('Page', route.params, { pop: true })}
+            />
+          </EmptyState>
         }
       />
     </Screen>

@@ -13,6 +13,7 @@ import { Section } from '../../components/Section';
 import { toVietnamDate } from '../../domain/dates';
 import type { MemberInvitation } from '../../domain/planning/membership';
 import type { Project } from '../../domain/project/collections';
+import { getCoupleIds } from '../../domain/project/permissions';
 import { formatShortDate } from '../../i18n/formatting';
 import { describeAccess, joinDetails } from '../../i18n/planning/labels';
 import { useCallOperation } from '../../store/useCallOperation';
@@ -22,11 +23,14 @@ import { useShareJoinLink } from './useShareJoinLink';
 export function SentInvitations({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   const loadable = useOperationQuery('memberInvitation.listSent', { projectId: project.id });
+  const hasPartner = getCoupleIds(project.members).length > 1;
   return (
     <LoadableView loadable={loadable}>
       {invitations =>
         invitations.length === 0 ? (
-          <Notice message={t('projectMembers.noPending')} />
+          <Notice
+            message={t(hasPartner ? 'projectMembers.noPending' : 'projectMembers.noPartner')}
+          />
         ) : (
           <Section title={t('projectMembers.pending')}>
             {invitations.map(invitation => (

@@ -1,9 +1,10 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
+import { colors, radii } from '../../constants/theme';
 import type { AppNotification } from '../../domain/notifications/notification';
 import { formatTimeAgo } from '../../i18n/formatting';
 import { describeNotification } from '../../i18n/notifications/describeNotification';
@@ -27,8 +28,16 @@ export function NotificationRow({
         eventCount > 1 && t('notifications.moreEvents', { count: eventCount - 1 }),
         formatTimeAgo(updatedAt),
       ]).join(' · ')}
-      trailing={!isRead && <Badge label={t('notifications.unread')} />}
+      trailing={
+        !isRead && (
+          <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
+        )
+      }
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  unreadDot: { width: 10, height: 10, borderRadius: radii.round, backgroundColor: colors.primary },
+});

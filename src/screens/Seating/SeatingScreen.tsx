@@ -53,7 +53,11 @@ function Seating({ navigation, project, member }: ProjectScreenProps<'Seating'>)
     </>
   );
   const empty = (
-    <EmptyState icon={Armchair} title={t('seating.emptyTitle')} message={t('seating.emptyMessage')}>
+    <EmptyState
+      icon={Armchair}
+      title={t('seating.emptyTitle')}
+      message={t(isEditable ? 'seating.emptyMessage' : 'project.readOnlyEmpty')}
+    >
       {isEditable && (
         <Button
           label={t('seating.addTables')}
