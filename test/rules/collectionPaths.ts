@@ -14,6 +14,7 @@ export const CLIENT_READABLE_COLLECTIONS = [
 
 /** Collections that no client may read or write. */
 export const SERVER_ONLY_COLLECTIONS = [
+  'activePosts',
   'albumItems',
   'albums',
   'comments',
@@ -28,6 +29,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'likes',
   'media',
   'memberInvitations',
+  'migrations',
   'moderationLog',
   'oneTimeCodes',
   'packages',

@@ -1,12 +1,13 @@
 import { chunk } from 'es-toolkit';
 import { createServerContext } from '../../dev/serverContext';
 import { getUserSearchPrefixes } from '../../functions/src/account/users';
+import { MIN_ACTIVE_SCORE, syncEntry } from '../../functions/src/community/feed/activePosts';
 import { userSchema } from '../../src/domain/account/user';
 import { getAudienceKey, postSchema } from '../../src/domain/community/post';
 import { getScoreFields } from '../../src/domain/community/ranking';
 
 /** A post document whose stored score was written at `scoredAt`. */
-export function buildPost({ scoredAt, authorFriendIds = [], ...fields }) {
+export function buildPost({ scoredAt, ...fields }) {
   const post = {
     text: 'Tụi mình sắp cưới!',
     media: [],
@@ -19,18 +20,11 @@ export function buildPost({ scoredAt, authorFriendIds = [], ...fields }) {
     isEdited: false,
     ...fields,
   };
-  const readerIdsByAudience = {
-    friends: [post.authorId, ...authorFriendIds],
-    onlyMe: [post.authorId],
-  };
-  return {
-    ...postSchema.parse({
-      ...post,
-      ...getScoreFields(post, scoredAt ?? post.createdAt),
-      audienceKey: getAudienceKey(post.authorId, post),
-    }),
-    readerIds: readerIdsByAudience[post.audience] ?? [],
-  };
+  return postSchema.parse({
+    ...post,
+    ...getScoreFields(post, scoredAt ?? post.createdAt),
+    audienceKey: getAudienceKey(post.authorId, post),
+  });
 }
 
 /** A user document without a sign-in account. */
@@ -56,5 +50,19 @@ export async function storeDocuments(collectionPath, documents) {
       batch.set(db.collection(collectionPath).doc(document.id), document),
     );
     await batch.commit();
+  }
+}
+
+/** Stores the posts with their `activePosts` entries. The authors' graphs must be stored first. */
+export async function storeFeedPosts(posts) {
+  const context = createServerContext();
+  await storeDocuments('posts', posts);
+  const activePosts = posts.filter(post => post.score >= MIN_ACTIVE_SCORE);
+  for (const postBatch of chunk(activePosts, 50)) {
+    await Promise.all(
+      postBatch.map(post =>
+        context.db.runTransaction(transaction => syncEntry(context, transaction, post)),
+      ),
+    );
   }
 }

@@ -2,7 +2,8 @@ import { AppError } from '../../../src/domain/errors';
 import { getUser, getUsers, toUserSummary } from '../account/users';
 import type { Handler } from '../core/serverArea';
 import { endFriendship } from './friends';
-import { getSocialGraph, removeEdge } from './socialGraph';
+import { getGraphPair } from './relations';
+import { addEdge, getSocialGraph, removeEdge } from './socialGraph';
 
 /** Lists only the caller's own blocks, latest first. Nobody learns who has blocked them. */
 export const listBlocks: Handler<'block.list'> = async context => {
@@ -20,7 +21,11 @@ export const addBlock: Handler<'block.add'> = async (context, { userId }) => {
   if (!(await getUser(context, userId))) {
     throw new AppError('notFound');
   }
-  await endFriendship(context, userId, { isBlocking: true });
+  await context.db.runTransaction(async transaction => {
+    const [graph, otherGraph] = await getGraphPair(context, context.user.id, userId, transaction);
+    endFriendship(context, transaction, graph, otherGraph);
+    addEdge(context, transaction, graph, 'blockedIds', userId);
+  });
 };
 
 export const removeBlock: Handler<'block.remove'> = (context, { userId }) =>

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { canView } from '../../../src/domain/community/visibility';
 import { AppError } from '../../../src/domain/errors';
 import { foldText, getGivenName } from '../../../src/domain/names';
@@ -8,10 +8,10 @@ import type { OperationContext, ServerContext } from '../core/context';
 import { consumeRateLimit } from '../core/rateLimit';
 import type { Handler } from '../core/serverArea';
 import { sendNotification } from '../notifications/sendNotification';
-import { removeReader } from './posts/readers';
+import { addMutualReaders } from './feed/activePosts';
 import { RATE_LIMITS } from './rateLimits';
 import { getGraphPair, listFriendIds, toRelation } from './relations';
-import { addEdge, removeEdge } from './socialGraph';
+import { addEdge, removeEdge, type SocialGraph } from './socialGraph';
 import { listActiveUserSummaries } from './userSummaries';
 
 const MAX_LISTED_REQUESTS = 200;
@@ -77,31 +77,22 @@ export const cancelFriendRequest: Handler<'friend.cancel'> = async (context, { u
 };
 
 export const removeFriend: Handler<'friend.remove'> = (context, { userId }) =>
-  endFriendship(context, userId, { isBlocking: false });
+  context.db.runTransaction(async transaction => {
+    const [graph, otherGraph] = await getGraphPair(context, context.user.id, userId, transaction);
+    endFriendship(context, transaction, graph, otherGraph);
+  });
 
 /** Also deletes an open request in either direction. */
-export async function endFriendship(
-  context: OperationContext,
-  otherUserId: string,
-  { isBlocking }: { isBlocking: boolean },
-): Promise<void> {
-  const userId = context.user.id;
-  await context.db.runTransaction(async transaction => {
-    const [graph, otherGraph] = await getGraphPair(context, userId, otherUserId, transaction);
-    for (const list of ['friendIds', 'backfilledAuthorIds'] as const) {
-      removeEdge(context, transaction, graph, list, otherUserId);
-      removeEdge(context, transaction, otherGraph, list, userId);
-    }
-    transaction.delete(getRequestReference(context, userId, otherUserId));
-    transaction.delete(getRequestReference(context, otherUserId, userId));
-    if (isBlocking) {
-      addEdge(context, transaction, graph, 'blockedIds', otherUserId);
-    }
-  });
-  await Promise.all([
-    removeReader(context, userId, otherUserId),
-    removeReader(context, otherUserId, userId),
-  ]);
+export function endFriendship(
+  context: ServerContext,
+  transaction: Transaction,
+  graph: SocialGraph,
+  otherGraph: SocialGraph,
+): void {
+  removeEdge(context, transaction, graph, 'friendIds', otherGraph.id);
+  removeEdge(context, transaction, otherGraph, 'friendIds', graph.id);
+  transaction.delete(getRequestReference(context, graph.id, otherGraph.id));
+  transaction.delete(getRequestReference(context, otherGraph.id, graph.id));
 }
 
 /** Makes the two users friends if the other has asked, and otherwise stores the caller's request. */
@@ -129,6 +120,7 @@ async function consentToFriendship(
       return null;
     }
     if (received?.exists) {
+      await addMutualReaders(context, transaction, [user.id, otherUserId]);
       addEdge(context, transaction, graph, 'friendIds', otherUserId);
       addEdge(context, transaction, otherGraph, 'friendIds', user.id);
       transaction.delete(receivedReference);

@@ -31,10 +31,10 @@ import {
   removeFriend,
   requestFriend,
 } from './friends';
-import { listFeed } from './posts/feed';
+import { listFeed } from './feed/listFeed';
 import { setLike } from './posts/likes';
 import { getPost, listPosts, listSavedPosts } from './posts/readPosts';
-import { rescorePosts } from './posts/scores';
+import { rescorePosts } from './feed/scores';
 import { createPost, deletePost, updatePost } from './posts/writePosts';
 import { getProfile, searchPeople } from './profiles';
 import { reportTargets } from './reportTargets';

@@ -16,8 +16,6 @@ const socialGraphSchema = z.object({
   groupIds: idListSchema,
   followedPageIds: idListSchema,
   managedPageIds: idListSchema,
-  /** The user and those friends whose earlier posts list the user as a reader. */
-  backfilledAuthorIds: idListSchema,
   /** Set by a moderator. */
   isProfileHidden: z.boolean().default(false),
 });
@@ -31,7 +29,6 @@ const MAX_LENGTHS: Record<GraphList, number> = {
   groupIds: COMMUNITY_LIMITS.groupsPerUser,
   followedPageIds: COMMUNITY_LIMITS.followedPagesPerUser,
   managedPageIds: COMMUNITY_LIMITS.managedPagesPerUser,
-  backfilledAuthorIds: COMMUNITY_LIMITS.friendsPerUser + 1,
 };
 
 export function getGraphReference({ db }: ServerContext, userId: string): DocumentReference {

@@ -14,11 +14,11 @@ import { changeMembership } from './channels/memberships';
 import { changeFollow, deletePageData } from './channels/pages';
 import { deleteComments } from './comments/writeComments';
 import { tryConditionalWrite } from './conditionalWrite';
+import { removeReader } from './feed/activePosts';
 import { listRequestUserIds } from './friends';
 import { deleteMarkers } from './markers';
 import { removeLike } from './posts/likes';
 import { deleteMatchingPosts } from './posts/postDeletion';
-import { removeReader } from './posts/readers';
 import { getGraphReference, getSocialGraph, removeAllEdges } from './socialGraph';
 
 const CHANNEL_COVER_PATH = /^((?:groups|pages)\/[^/]+)\/cover$/;
@@ -70,13 +70,12 @@ export async function deleteUserData(context: ServerContext, userId: string): Pr
     deleteDocuments(requests.where('recipientId', '==', userId)),
     deleteUploadedCovers(context, userId),
     deleteMarkers(context, 'user', [userId]),
-    removeReader(context, userId),
     removeAllEdges(context, 'friendIds', userId),
-    removeAllEdges(context, 'backfilledAuthorIds', userId),
     removeAllEdges(context, 'blockedIds', userId),
     deleteAttachedMedia(context, `users/${userId}/avatar`),
     deleteAttachedMedia(context, `users/${userId}/cover`),
   ]);
+  await removeReader(context, userId);
   await getGraphReference(context, userId).delete();
 }
 

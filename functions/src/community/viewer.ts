@@ -7,7 +7,7 @@ import { getSocialGraph, listUserIdsWithEdge, type SocialGraph } from './socialG
 export type ViewerGraph = SocialGraph & { blockerIds: string[] };
 export type ViewerContext = OperationContext & { viewer: ViewerGraph };
 
-async function loadViewer(context: OperationContext): Promise<ViewerContext> {
+export async function loadViewer(context: OperationContext): Promise<ViewerContext> {
   const [graph, blockerIds] = await Promise.all([
     getSocialGraph(context, context.user.id),
     listUserIdsWithEdge(context, 'blockedIds', context.user.id),

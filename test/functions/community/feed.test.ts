@@ -9,24 +9,26 @@ import {
   createPost,
 } from '../../../dev/sample/community';
 import { createServerContext } from '../../../dev/serverContext';
-import { rescorePosts } from '../../../functions/src/community/posts/scores';
+import { rescorePosts } from '../../../functions/src/community/feed/scores';
 import { deleteDocuments } from '../../../functions/src/core/documents';
 import { COMMUNITY_LIMITS } from '../../../src/domain/community/limits';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/dates';
 import { getIds, listFeedIds } from '../../support/community';
-import { buildPost, buildUser, storeDocuments } from '../../support/postFixtures';
+import { buildPost, buildUser, storeDocuments, storeFeedPosts } from '../../support/postFixtures';
 
 const now = Date.now();
 const overrides = { now };
 const authorIds = range(60).map(index => `author${index}`);
-// More friends than one `in` filter holds, so that a backfill takes several queries.
+// More friends than one `in` filter holds, so that the feed has to merge queries.
 const friendIds = authorIds.slice(0, 40);
 const blockedIds = authorIds.slice(55);
 
 let viewer;
 
-function deleteAllPosts() {
-  return deleteDocuments(createServerContext().db.collection('posts'));
+async function deleteAllPosts() {
+  const { db } = createServerContext();
+  await deleteDocuments(db.collection('posts'));
+  await deleteDocuments(db.collection('activePosts'));
 }
 
 /** Stores public posts one hour apart, and resolves to their ids, newest first. */
@@ -39,7 +41,7 @@ async function storeHourlyPosts(postCount) {
       scoredAt: now,
     }),
   );
-  await storeDocuments('posts', posts);
+  await storeFeedPosts(posts);
   return getIds(posts);
 }
 
@@ -52,7 +54,10 @@ beforeAll(() =>
 
 beforeEach(async () => {
   viewer = await createAccount();
-  await storeDocuments('socialGraphs', [{ id: viewer.id, friendIds, blockedIds }]);
+  await storeDocuments('socialGraphs', [
+    { id: viewer.id, friendIds, blockedIds },
+    ...friendIds.map(id => ({ id, friendIds: [viewer.id] })),
+  ]);
   await deleteAllPosts();
 });
 
@@ -72,7 +77,6 @@ describe('for any set of posts', () => {
       fieldSets.map(({ ageHours, scoreAgePercent, ...fields }, index) =>
         buildPost({
           ...fields,
-          authorFriendIds: friendIds.includes(fields.authorId) ? [viewer.id] : [],
           id: `post${index}`,
           createdAt: now - ageHours * HOUR_MS,
           scoredAt: now - (ageHours * HOUR_MS * scoreAgePercent) / 100,
@@ -98,7 +102,7 @@ describe('for any set of posts', () => {
     fc.assert(
       fc.asyncProperty(postSets, async posts => {
         await deleteAllPosts();
-        await storeDocuments('posts', posts);
+        await storeFeedPosts(posts);
         const expectedIds = getIds(orderBy(posts.filter(isVisible), criteria, ['desc']));
         expect(await listFeedIds(viewer, sort, { overrides })).toEqual(expectedIds);
       }),
@@ -109,11 +113,16 @@ describe('for any set of posts', () => {
 
 test('a post that rises past the pages already shown appears once', async () => {
   const postIds = await storeHourlyPosts(45);
-  const risingPost = createServerContext().db.doc(`posts/${postIds.at(-1)}`);
+  const risenPost = buildPost({
+    id: postIds.at(-1),
+    authorId: 'author0',
+    likeCount: 9_000,
+    createdAt: now - 45 * HOUR_MS,
+  });
 
   const shownIds = await listFeedIds(viewer, 'ranked', {
     overrides,
-    onPage: () => risingPost.update({ likeCount: 9_000, score: 9_000 }),
+    onPage: () => storeFeedPosts([risenPost]),
   });
 
   expect(shownIds).toEqual([...postIds.slice(0, 20), postIds.at(-1), ...postIds.slice(20, -1)]);
@@ -178,7 +187,7 @@ test('the feed holds posts only of joined groups and followed Pages', async () =
 
 test('a page skips a long run of muted posts', async () => {
   await storeHourlyPosts(45);
-  await storeDocuments('posts', [
+  await storeFeedPosts([
     buildPost({ id: 'unmuted', authorId: 'author1', createdAt: now - 5 * DAY_MS }),
   ]);
   await addMarker(viewer, 'muted', { targetType: 'user', targetId: 'author0', label: '' });

@@ -143,6 +143,7 @@ describe('after a user’s data is deleted', () => {
     'socialGraphs',
     'friendRequests',
     'posts',
+    'activePosts',
     'comments',
     'likes',
     'groups',

@@ -1,13 +1,12 @@
 import { without } from 'es-toolkit';
-import { FieldValue } from 'firebase-admin/firestore';
 import { getThreadPosition, type Comment } from '../../../../src/domain/community/comment';
-import { COMMENT_POINTS } from '../../../../src/domain/community/ranking';
 import { AppError } from '../../../../src/domain/errors';
 import type { ParsedInput } from '../../../../src/domain/operations';
 import type { ServerContext } from '../../core/context';
 import { consumeRateLimit } from '../../core/rateLimit';
 import type { Handler } from '../../core/serverArea';
 import { tryConditionalWrite } from '../conditionalWrite';
+import { incrementCounter } from '../feed/scores';
 import { deleteMarkers } from '../markers';
 import { notifyUsers } from '../notifyUsers';
 import {
@@ -16,7 +15,6 @@ import {
   requireDiscussion,
   type VisiblePost,
 } from '../posts/postAccess';
-import { getScoreIncrement } from '../posts/scores';
 import { RATE_LIMITS } from '../rateLimits';
 import { withViewer, type ViewerContext } from '../viewer';
 import { canDeleteComment, requireVisibleComment } from './readComments';
@@ -47,13 +45,8 @@ export const createComment: Handler<'comment.create'> = withViewer(
       isEdited: false,
       createdAt: now,
     };
-    const batch = db
-      .batch()
-      .create(reference, comment)
-      .update(db.doc(`posts/${postId}`), {
-        commentCount: FieldValue.increment(1),
-        score: getScoreIncrement(context, post, COMMENT_POINTS),
-      });
+    const batch = db.batch().create(reference, comment);
+    await incrementCounter(context, batch, post, 'commentCount');
     if (await tryConditionalWrite(batch.commit())) {
       await notifyAboutComment(context, post, comment, repliedTo);
     }

@@ -1,12 +1,11 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { LIKE_POINTS } from '../../../../src/domain/community/ranking';
 import type { ServerContext } from '../../core/context';
 import type { Handler } from '../../core/serverArea';
 import { tryConditionalWrite } from '../conditionalWrite';
+import { incrementCounter } from '../feed/scores';
 import { notifyUsers } from '../notifyUsers';
 import { withViewer, type ViewerContext } from '../viewer';
 import { listPostOwnerIds, requireVisiblePost, type VisiblePost } from './postAccess';
-import { getScoreIncrement } from './scores';
 
 export function getLikeId(postId: string, userId: string): string {
   return `${postId}:${userId}`;
@@ -32,17 +31,12 @@ export async function removeLike(
 
 async function addLike(context: ViewerContext, post: VisiblePost): Promise<void> {
   const { db, now, user } = context;
-  const batch = db
-    .batch()
-    .create(db.doc(`likes/${getLikeId(post.id, user.id)}`), {
-      postId: post.id,
-      userId: user.id,
-      createdAt: now,
-    })
-    .update(db.doc(`posts/${post.id}`), {
-      likeCount: FieldValue.increment(1),
-      score: getScoreIncrement(context, post, LIKE_POINTS),
-    });
+  const batch = db.batch().create(db.doc(`likes/${getLikeId(post.id, user.id)}`), {
+    postId: post.id,
+    userId: user.id,
+    createdAt: now,
+  });
+  await incrementCounter(context, batch, post, 'likeCount');
 
   if (await tryConditionalWrite(batch.commit())) {
     await notifyUsers(context, {

@@ -3,6 +3,7 @@ import type { Query } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../core/context';
 import { deleteDocuments } from '../../core/documents';
 import { deleteAttachedMedia } from '../../media/attachments';
+import { getEntryReference } from '../feed/activePosts';
 import { deleteMarkers } from '../markers';
 
 const CONCURRENT_DELETIONS = 20;
@@ -19,7 +20,11 @@ export async function deletePostData(context: ServerContext, postId: string): Pr
     deleteDocuments(db.collection('likes').where('postId', '==', postId)),
     deleteAttachedMedia(context, `posts/${postId}`),
   ]);
-  await db.doc(`posts/${postId}`).delete();
+  await db
+    .batch()
+    .delete(getEntryReference(context, postId))
+    .delete(db.doc(`posts/${postId}`))
+    .commit();
 }
 
 export async function deleteMatchingPosts(context: ServerContext, query: Query): Promise<void> {

@@ -14,11 +14,12 @@ import type { Handler } from '../../core/serverArea';
 import { setAttachedMedia } from '../../media/attachments';
 import { GROUPS, PAGES, requireChannel, requireChannelAdmin } from '../channels/channelAccess';
 import { tryConditionalWrite } from '../conditionalWrite';
+import { syncEntry } from '../feed/activePosts';
+import { rewritePost } from '../feed/scores';
 import { RATE_LIMITS } from '../rateLimits';
 import { withViewer, type ViewerContext } from '../viewer';
 import { deletePostData } from './postDeletion';
 import { assertCanWriteIn, canDeletePost, canEditPost, requireVisiblePost } from './postAccess';
-import { listReaderIds } from './readers';
 
 export const createPost: Handler<'post.create'> = withViewer(async (context, input) => {
   const { db, now, user } = context;
@@ -45,8 +46,8 @@ export const createPost: Handler<'post.create'> = withViewer(async (context, inp
   };
   await tryConditionalWrite(
     db.runTransaction(async transaction => {
-      const readerIds = await listReaderIds(context, transaction, post);
-      transaction.create(reference, { ...post, readerIds });
+      await syncEntry(context, transaction, { ...post, id: postId });
+      transaction.create(reference, post);
     }),
   );
 });
@@ -76,16 +77,12 @@ async function applyPostChanges(
   assertCanWriteIn(context, post);
 
   const media = await setPostMedia(context, postId, mediaIds);
-  await context.db.runTransaction(async transaction => {
-    const readerIds = await listReaderIds(context, transaction, { ...post, audience });
-    transaction.update(context.db.doc(`posts/${postId}`), {
-      text,
-      media,
-      audience,
-      audienceKey: getAudienceKey(post.authorId, destination),
-      readerIds,
-      isEdited: post.isEdited || text !== post.text || !isEqual(media, post.media),
-    });
+  await rewritePost(context, postId, {
+    text,
+    media,
+    audience,
+    audienceKey: getAudienceKey(post.authorId, destination),
+    isEdited: post.isEdited || text !== post.text || !isEqual(media, post.media),
   });
 }
 

@@ -1,33 +1,25 @@
-import { chunk, union } from 'es-toolkit';
-import type { Query } from 'firebase-admin/firestore';
 import { COMMUNITY_LIMITS } from '../../../../src/domain/community/limits';
-import {
-  audienceKeys,
-  postSchema,
-  type FeedCursor,
-  type Post,
-} from '../../../../src/domain/community/post';
+import type { FeedCursor, Post } from '../../../../src/domain/community/post';
 import { getScore, RANKING_WINDOW_MS } from '../../../../src/domain/community/ranking';
 import type { Target } from '../../../../src/domain/markers';
-import { MAX_IN_VALUES } from '../../core/documents';
 import type { Handler } from '../../core/serverArea';
 import { omitMarked } from '../markers';
-import { fillPage, NEWEST_FIRST, orderQuery, PAGE_SIZE, type ResultPage } from '../paging';
-import { withViewer, type ViewerContext } from '../viewer';
-import { getPostTarget, toVisiblePostViews } from './postViews';
-import { backfillReader, createReaderQuery } from './readers';
+import { fillPage, PAGE_SIZE, type ResultPage } from '../paging';
+import { loadViewer, type ViewerContext } from '../viewer';
+import { getPostTarget, toVisiblePostViews } from '../posts/postViews';
+import { createNewestSources, createRankedSources } from './feedSources';
 import { readTopPosts } from './readTopPosts';
+import { ensureActivePosts } from './scores';
 
 type FeedPage = ResultPage<Post, FeedCursor>;
 
 const FIRST_CURSOR: FeedCursor = { rankedIds: [], timeCursor: null };
-/** Covers the rounding of the increments that a stored score is the sum of. */
-const SCORE_TOLERANCE = 1 + 1e-9;
-/** Leaves out `readerIds`, which can be far larger than the rest of a post. */
-const POST_FIELDS = postSchema.keyof().options;
 
-export const listFeed: Handler<'feed.list'> = withViewer(async (context, { sort, cursor }) => {
-  await backfillReader(context);
+export const listFeed: Handler<'feed.list'> = async (operationContext, { sort, cursor }) => {
+  const [context] = await Promise.all([
+    loadViewer(operationContext),
+    ensureActivePosts(operationContext),
+  ]);
   return fillPage(cursor, async position => {
     const start = position ?? FIRST_CURSOR;
     const { items, nextCursor } = await (sort === 'ranked' && !start.timeCursor
@@ -40,16 +32,16 @@ export const listFeed: Handler<'feed.list'> = withViewer(async (context, { sort,
     ]);
     return { items: await toVisiblePostViews(context, posts), nextCursor };
   });
-});
+};
 
 async function readRankedPage(context: ViewerContext, cursor: FeedCursor): Promise<FeedPage> {
   const { now } = context;
-  const posts = await readTopPosts(
-    createFeedQueries(context).map(query => query.where('score', '>', 0).orderBy('score', 'desc')),
-    { getRank: post => getScore(post, now), getRankBound: post => post.score * SCORE_TOLERANCE },
-    cursor.rankedIds,
-    cursor.rankedIds.length,
-  );
+  const posts = await readTopPosts({
+    sources: createRankedSources(context),
+    getRank: post => getScore(post, now),
+    skippedIds: cursor.rankedIds,
+    expectedSkipCount: cursor.rankedIds.length,
+  });
   const rankedIds = [...cursor.rankedIds, ...posts.map(post => post.id)];
 
   if (posts.length < PAGE_SIZE) {
@@ -70,12 +62,12 @@ async function readNewestPage(
   context: ViewerContext,
   { rankedIds, timeCursor }: FeedCursor,
 ): Promise<FeedPage> {
-  const getCreationTime = (post: Post): number => post.createdAt;
-  const posts = await readTopPosts(
-    createFeedQueries(context).map(query => orderQuery(query, NEWEST_FIRST, timeCursor)),
-    { getRank: getCreationTime, getRankBound: getCreationTime },
-    rankedIds,
-  );
+  const posts = await readTopPosts({
+    sources: createNewestSources(context, timeCursor),
+    getRank: post => post.createdAt,
+    skippedIds: rankedIds,
+    expectedSkipCount: 0,
+  });
   const lastPost = posts[PAGE_SIZE - 1];
   return {
     items: posts,
@@ -83,21 +75,6 @@ async function readNewestPage(
       ? { rankedIds, timeCursor: { value: lastPost.createdAt, id: lastPost.id } }
       : null,
   };
-}
-
-function createFeedQueries(context: ViewerContext): Query[] {
-  const { db, viewer } = context;
-  const keys = [
-    audienceKeys.public,
-    ...viewer.groupIds.map(audienceKeys.forGroup),
-    ...union(viewer.followedPageIds, viewer.managedPageIds).map(audienceKeys.forPage),
-  ];
-  const keyQueries = chunk(keys, MAX_IN_VALUES).map(batch =>
-    db.collection('posts').where('audienceKey', 'in', batch),
-  );
-  return [createReaderQuery(context, viewer.id), ...keyQueries].map(query =>
-    query.select(...POST_FIELDS),
-  );
 }
 
 /** The Page, or the author and the group, by which a post can be muted or hidden. */
