@@ -6,7 +6,12 @@ const REMINDER_AT = toTimestamp('2027-03-09', '09:00');
 
 test('an unpaid payment is reminded of on the morning before it is due', () => {
   expect(listUpcomingReminders([{ projectId: 'p', payment: PAYMENT }], 0)).toEqual([
-    { id: 'p/deposit', subject: 'Cọc', link: '/projects/p/budget', showAt: REMINDER_AT },
+    {
+      id: 'p/deposit',
+      subject: 'Cọc',
+      link: '/projects/p/budget?tab=payments',
+      showAt: REMINDER_AT,
+    },
   ]);
 });
 

@@ -7,7 +7,7 @@ import {
   listGuests,
 } from '../support/invitations';
 import { listStoredDocuments } from '../support/storedData';
-import { expect, getButton, getText, test } from './fixtures';
+import { expect, fillField, getButton, getText, pressButton, test } from './fixtures';
 import { sendReply } from './invitationPage';
 
 async function openLink(openBrowser, url, options) {
@@ -70,6 +70,23 @@ test('one personal link from two browsers gives one reply', async ({ openBrowser
 
   await expect.poll(() => listGuestSummaries(wedding)).toEqual(['Nguyễn Thị Hường: yes 3']);
   expect(await listStoredDocuments(`projects/${wedding.projectId}/replies`)).toHaveLength(1);
+});
+
+test('a reply sent offline keeps its input until there is a connection', async ({
+  openBrowser,
+}) => {
+  const wedding = await createPublishedWedding();
+  const page = await openLink(openBrowser, wedding.url);
+  await fillField(page, 'Họ và tên', 'Lê Văn An');
+  await page.getByRole('radio', { name: 'Sẽ đến' }).check();
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Gửi xác nhận');
+  await expect(page.getByRole('alert')).toContainText('mất mạng');
+  await page.context().setOffline(false);
+  await sendReply(page, {});
+
+  expect(await listGuestSummaries(wedding)).toEqual(['Lê Văn An: yes 1']);
 });
 
 test('two namesakes stay apart', async ({ openBrowser }) => {

@@ -10,7 +10,7 @@ const MAX_SCHEDULED_REMINDERS = 40;
 type PaymentReminder = { id: string; subject: string; link: string; showAt: number };
 
 export function getBudgetLink(projectId: string): string {
-  return `/projects/${projectId}/budget`;
+  return `/projects/${projectId}/budget?tab=payments`;
 }
 
 /** Scheduled jobs send no reminder at night in Vietnam. */

@@ -33,6 +33,10 @@ export const cardForm = {
     vi: 'Vui lòng nhập lời chúc, tối đa {{limit}} ký tự.',
     en: 'Please write a wish of at most {{limit}} characters.',
   },
+  offline: {
+    vi: 'Máy đang mất mạng nên chưa gửi được. Khi có mạng, xin quý khách bấm gửi lại.',
+    en: 'You are offline, so this was not sent. Send it again once you are connected.',
+  },
   wishes: { vi: 'Sổ lưu bút', en: 'Wishes' },
   wishAuthor: { vi: 'Tên của quý khách', en: 'Your name' },
   wishText: { vi: 'Lời chúc', en: 'Your wish' },

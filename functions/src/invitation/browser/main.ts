@@ -5,6 +5,7 @@ import {
   loadFullCoverPhoto,
   startCountdown,
 } from './controls';
+import { preventOfflineSubmit } from './offlineGuard';
 import { enableUploadForm } from './uploads';
 import { enableViewer } from './viewer';
 
@@ -13,5 +14,6 @@ document.querySelectorAll<HTMLImageElement>('#cover-photo').forEach(loadFullCove
 document.querySelectorAll<HTMLElement>('#countdown').forEach(startCountdown);
 document.querySelectorAll<HTMLElement>('[data-copy]').forEach(enableCopyButton);
 document.querySelectorAll<HTMLElement>('#music').forEach(enableMusicButton);
+document.querySelectorAll<HTMLFormElement>('form[method=post]').forEach(preventOfflineSubmit);
 document.querySelectorAll<HTMLFormElement>('#upload').forEach(enableUploadForm);
 document.querySelectorAll<HTMLDialogElement>('#viewer').forEach(enableViewer);

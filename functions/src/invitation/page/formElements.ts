@@ -34,7 +34,10 @@ export function renderForm(
 ): Html {
   return html`<form method="post" action="${action}">
     <input type="hidden" name="deviceId" value="${page.deviceId}" />
-    <fieldset class="fields" ${(isDisabled || page.isPreview) && 'disabled'}>${fields}</fieldset>
+    <fieldset class="fields" ${(isDisabled || page.isPreview) && 'disabled'}>
+      ${fields}
+      <p class="error" role="alert" data-offline-error hidden>${page.t('cardForm.offline')}</p>
+    </fieldset>
   </form>`;
 }
 
