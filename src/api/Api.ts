@@ -54,6 +54,8 @@ export interface DatabaseApi {
   setDocument(path: string, data: object): Promise<void>;
   updateDocument(path: string, fields: Record<string, unknown>): Promise<void>;
   deleteDocument(path: string): Promise<void>;
+  /** On React Native the SDK does not notice that the network is back, and waits out its back-off. */
+  reconnectDatabase(): Promise<void>;
 }
 
 /** Everything that the app asks of Firebase. Failures are `AppError`s. */

@@ -2,7 +2,9 @@ import { mapValues, TimeoutError, withTimeout } from 'es-toolkit';
 import {
   collection,
   deleteDoc,
+  disableNetwork,
   doc,
+  enableNetwork,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -35,6 +37,10 @@ export function createDatabaseApi(firestore: Firestore): DatabaseApi {
     setDocument: (path, data) => waitForWrite(setDoc(doc(firestore, path), data)),
     updateDocument: (path, fields) => waitForWrite(updateDoc(doc(firestore, path), fields)),
     deleteDocument: path => waitForWrite(deleteDoc(doc(firestore, path))),
+    async reconnectDatabase() {
+      // The SDK runs these in call order. Queued together, they cannot interleave with another pair.
+      await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+    },
   };
 }
 

@@ -105,6 +105,7 @@ export function createSession(
       const hasReconnected = isOnline && !store.getState().session.isOnline;
       store.dispatch(setOnline(isOnline));
       if (hasReconnected) {
+        api.reconnectDatabase().catch(console.error);
         store.dispatch(operationsApi.util.invalidateTags(['operation']));
         void editQueue.sendPendingEdits();
       }

@@ -43,6 +43,7 @@ export function createFakeApi({
     hasModeratorRole: async () => false,
     requestPhoneCode: jest.fn().mockResolvedValue(),
     updateDocument: jest.fn().mockResolvedValue(),
+    reconnectDatabase: jest.fn().mockResolvedValue(),
     callOperation: jest.fn(async (name, input) =>
       name in operations ? operations[name](input) : new Promise(noop),
     ),
