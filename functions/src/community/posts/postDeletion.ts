@@ -3,6 +3,7 @@ import type { Query } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../core/context';
 import { deleteDocuments } from '../../core/documents';
 import { deleteAttachedMedia } from '../../media/attachments';
+import { deleteNotificationsUnder } from '../../notifications/deleteNotifications';
 import { getEntryReference } from '../feed/activePosts';
 import { deleteMarkers } from '../markers';
 
@@ -16,6 +17,7 @@ export async function deletePostData(context: ServerContext, postId: string): Pr
   await deleteMarkers(context, 'comment', commentIds);
   await Promise.all([
     deleteMarkers(context, 'post', [postId]),
+    deleteNotificationsUnder(context, `/posts/${postId}`),
     deleteDocuments(comments),
     deleteDocuments(db.collection('likes').where('postId', '==', postId)),
     deleteAttachedMedia(context, `posts/${postId}`),
