@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
 import { ListRow } from '../../components/ListRow';
 import { LoadableList } from '../../components/LoadableList';
+import { tones } from '../../constants/theme';
 import { formatTimeAgo } from '../../i18n/formatting';
 import { useOperationQuery } from '../../store/useOperationQuery';
 
@@ -32,8 +33,14 @@ export function SentIntroductions({ header }: { header: ReactNode }): ReactEleme
           <ListRow
             leading={<Avatar icon={HeartHandshake} />}
             title={personNames.join(' & ')}
-            subtitle={formatTimeAgo(createdAt)}
-            trailing={<Badge tone={STATE_TONES[state]} label={t(`dating.${state}`)} />}
+            subtitle={
+              <>
+                <AppText variant="label" color={tones[STATE_TONES[state]].text}>
+                  {t(`dating.${state}`)}
+                </AppText>
+                {` · ${formatTimeAgo(createdAt)}`}
+              </>
+            }
           />
         )}
       />
