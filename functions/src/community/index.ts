@@ -1,6 +1,7 @@
 import type { communityOperations } from '../../../src/domain/community/operations';
 import type { ServerArea } from '../core/serverArea';
 import { addBlock, listBlocks, removeBlock } from './blocks';
+import { listChannelBlocks, setChannelBlock } from './channels/channelBlocks';
 import {
   approveMember,
   joinGroup,
@@ -89,6 +90,8 @@ export const communityArea: ServerArea<typeof communityOperations> = {
     'page.setFollow': setPageFollow,
     'page.listAdmins': listPageAdmins,
     'page.setAdmin': setPageAdmin,
+    'channelBlock.list': listChannelBlocks,
+    'channelBlock.set': setChannelBlock,
   },
   hourlyJobs: [rescorePosts],
   reportTargets,

@@ -13,6 +13,8 @@ const socialGraphSchema = z.object({
   friendIds: idListSchema,
   /** The users whom this user has blocked. */
   blockedIds: idListSchema,
+  blockedGroupIds: idListSchema,
+  blockedPageIds: idListSchema,
   groupIds: idListSchema,
   followedPageIds: idListSchema,
   managedPageIds: idListSchema,
@@ -26,6 +28,8 @@ export type GraphList = Extract<keyof SocialGraph, `${string}Ids`>;
 const MAX_LENGTHS: Record<GraphList, number> = {
   friendIds: COMMUNITY_LIMITS.friendsPerUser,
   blockedIds: COMMUNITY_LIMITS.blocksPerUser,
+  blockedGroupIds: COMMUNITY_LIMITS.blocksPerUser,
+  blockedPageIds: COMMUNITY_LIMITS.blocksPerUser,
   groupIds: COMMUNITY_LIMITS.groupsPerUser,
   followedPageIds: COMMUNITY_LIMITS.followedPagesPerUser,
   managedPageIds: COMMUNITY_LIMITS.managedPagesPerUser,

@@ -56,7 +56,7 @@ export async function exportUserData(
     groupMemberships: parseDocuments(await queries.memberships.get(), membershipSchema),
     managedGroups: (await listManagedChannels(context, GROUPS, userId)).map(describeChannel),
     managedPages: (await listManagedChannels(context, PAGES, userId)).map(describeChannel),
-    followedPageIds: graph.followedPageIds,
+    ...pick(graph, ['followedPageIds', 'blockedGroupIds', 'blockedPageIds']),
   };
 }
 

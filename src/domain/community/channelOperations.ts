@@ -17,6 +17,7 @@ export const channelFilterSchema = pagedInputSchema.extend({
 });
 export type ChannelFilter = z.infer<typeof channelFilterSchema>;
 
+const channelTypeSchema = z.enum(['group', 'page']);
 const coverIdSchema = idSchema.nullable().default(null);
 const groupIdSchema = z.object({ groupId: idSchema });
 const groupInputSchema = groupFieldsSchema.extend({ groupId: idSchema, coverId: coverIdSchema });
@@ -74,5 +75,20 @@ export const channelOperations = {
   'page.setAdmin': {
     ...pageChange,
     input: pageIdSchema.extend({ userId: idSchema, isAdmin: z.boolean() }),
+  },
+
+  'channelBlock.list': {
+    input: emptySchema,
+    output: z.array(z.object({ channelType: channelTypeSchema, id: idSchema, name: z.string() })),
+  },
+  /** Blocking also leaves the group or unfollows the Page. */
+  'channelBlock.set': {
+    input: z.object({
+      channelType: channelTypeSchema,
+      channelId: idSchema,
+      isBlocked: z.boolean(),
+    }),
+    output: z.void(),
+    invalidates: ['*'],
   },
 } satisfies OperationGroup;

@@ -10,7 +10,11 @@ import { showToast } from '../../components/toasts';
 import type { PostView } from '../../domain/community/post';
 import { useCallOperation } from '../../store/useCallOperation';
 import { SafetyMenu, type SafetyMenuTargets } from '../safety/SafetyMenu';
-import { getContentSafetyTargets, getUserSafetyTargets } from '../safety/safetyTargets';
+import {
+  getChannelSafetyTargets,
+  getContentSafetyTargets,
+  getUserSafetyTargets,
+} from '../safety/safetyTargets';
 import { getPostTarget, getPublisherName } from './postLabels';
 
 type PostMenuProps = { post: PostView; onRemoved?(): void };
@@ -66,7 +70,7 @@ export function PostMenu({ post, onRemoved }: PostMenuProps): ReactElement {
 
 function getPublisherTargets({ author, page }: PostView): SafetyMenuTargets {
   if (page) {
-    return { muteTarget: { targetType: 'page', targetId: page.id, label: page.name } };
+    return getChannelSafetyTargets('page', page);
   }
   return author ? getUserSafetyTargets(author) : {};
 }

@@ -4,7 +4,7 @@ import type { SafetyMenuTargets } from './SafetyMenu';
 import type { BlockTarget } from './useSafetyCommands';
 
 /** Hide, mute and report all apply to `target`. */
-export function getSafetyTargets(target: LabeledTarget & ReportTarget): SafetyMenuTargets {
+function getSafetyTargets(target: LabeledTarget & ReportTarget): SafetyMenuTargets {
   return { hideTarget: target, muteTarget: target, reportTarget: target };
 }
 
@@ -12,6 +12,16 @@ export function getUserSafetyTargets(user: BlockTarget): SafetyMenuTargets {
   return {
     ...getSafetyTargets({ targetType: 'user', targetId: user.id, label: user.displayName }),
     blockTarget: user,
+  };
+}
+
+export function getChannelSafetyTargets(
+  channelType: 'group' | 'page',
+  { id, name }: { id: string; name: string },
+): SafetyMenuTargets {
+  return {
+    ...getSafetyTargets({ targetType: channelType, targetId: id, label: name }),
+    blockTarget: { channelType, id, displayName: name },
   };
 }
 

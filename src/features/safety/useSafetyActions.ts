@@ -63,18 +63,18 @@ export function useSafetyActions({
     };
   }
 
-  function createBlockAction(user: BlockTarget): SheetAction {
-    const name = user.displayName;
+  function createBlockAction(target: BlockTarget): SheetAction {
+    const name = target.displayName;
     return {
       label: t('safety.block', { name }),
       icon: Ban,
       isDestructive: true,
       confirmation: {
         title: t('safety.blockTitle', { name }),
-        message: t('safety.blockMessage'),
+        message: t(`safety.${target.channelType ?? 'user'}BlockMessage`),
         confirmLabel: t('safety.blockConfirm'),
       },
-      onPress: () => setBlocked(user, true).then(onRemoved),
+      onPress: () => setBlocked(target, true).then(onRemoved),
     };
   }
 

@@ -5,10 +5,13 @@ import type { LabeledTarget } from '../../domain/markers';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useOwnDocuments } from '../../store/useOwnDocuments';
 
-export type BlockTarget = Pick<UserSummary, 'id' | 'displayName'>;
+/** A user, unless it has a `channelType`. */
+export type BlockTarget = Pick<UserSummary, 'id' | 'displayName'> & {
+  channelType?: 'group' | 'page';
+};
 
 type SafetyCommands = {
-  setBlocked(user: BlockTarget, isBlocked: boolean): Promise<void>;
+  setBlocked(target: BlockTarget, isBlocked: boolean): Promise<void>;
   setMuted(target: LabeledTarget, isMuted: boolean): Promise<void>;
   setHidden(target: LabeledTarget, isHidden: boolean): Promise<void>;
 };
@@ -23,15 +26,21 @@ export function useSafetyCommands(): SafetyCommands {
     showToast(message, { action: { label: t('common.undo'), onPress: undoCommand } });
   }
 
+  function saveBlock({ id, channelType }: BlockTarget, isBlocked: boolean): Promise<void> {
+    return channelType
+      ? callOperation('channelBlock.set', { channelType, channelId: id, isBlocked })
+      : callOperation(isBlocked ? 'block.add' : 'block.remove', { userId: id });
+  }
+
   return {
-    async setBlocked({ id: userId, displayName: name }, isBlocked) {
+    async setBlocked(target, isBlocked) {
+      const name = target.displayName;
+      await saveBlock(target, isBlocked);
       if (isBlocked) {
-        await callOperation('block.add', { userId });
-        // A block is confirmed beforehand, because undo could not restore the friendship.
+        // A block is confirmed beforehand, because undo could not restore the friendship or membership.
         showToast(t('safety.blockDone', { name }));
       } else {
-        await callOperation('block.remove', { userId });
-        offerUndo(t('safety.unblockDone', { name }), () => callOperation('block.add', { userId }));
+        offerUndo(t('safety.unblockDone', { name }), () => saveBlock(target, true));
       }
     },
     async setMuted(target, isMuted) {

@@ -14,9 +14,17 @@ export const safety = {
   unmuteDone: { vi: 'Đã bỏ tắt tiếng {{name}}', en: '{{name}} is no longer muted' },
   block: { vi: 'Chặn {{name}}', en: 'Block {{name}}' },
   blockTitle: { vi: 'Chặn {{name}}?', en: 'Block {{name}}?' },
-  blockMessage: {
+  userBlockMessage: {
     vi: 'Hai bạn sẽ không còn là bạn bè, không thấy nhau và không nhắn tin được cho nhau. Người này không được báo.',
     en: 'You will no longer be friends, see each other or message each other. They are not told.',
+  },
+  groupBlockMessage: {
+    vi: 'Bạn sẽ không còn ở trong nhóm, không thấy nhóm và bài viết của nhóm nữa. Quản trị viên không được báo.',
+    en: 'You will be out of the group, and no longer see it or its posts. Its admins are not told.',
+  },
+  pageBlockMessage: {
+    vi: 'Bạn sẽ không còn theo dõi, không thấy Trang, bài viết và gói dịch vụ của Trang nữa. Trang không được báo.',
+    en: 'You will no longer follow this Page, or see it, its posts or its packages. The Page is not told.',
   },
   blockConfirm: { vi: 'Chặn', en: 'Block' },
   blockDone: { vi: 'Đã chặn {{name}}', en: '{{name}} is blocked' },

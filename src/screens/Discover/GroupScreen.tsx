@@ -13,7 +13,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { canReadGroup, type GroupView } from '../../domain/community/channel';
 import { SourcePostList } from '../../features/posts/PostList';
 import { SafetyMenu } from '../../features/safety/SafetyMenu';
-import { getSafetyTargets } from '../../features/safety/safetyTargets';
+import { getChannelSafetyTargets } from '../../features/safety/safetyTargets';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useOperationQuery } from '../../store/useOperationQuery';
@@ -72,7 +72,7 @@ function GroupMenu({ group }: { group: GroupView }): ReactElement {
       onPress: () => callOperation('group.leave', { groupId }),
     },
   ]);
-  const targets = getSafetyTargets({ targetType: 'group', targetId: groupId, label: name });
+  const { blockTarget, ...targets } = getChannelSafetyTargets('group', group);
 
   return (
     <SafetyMenu
@@ -80,6 +80,7 @@ function GroupMenu({ group }: { group: GroupView }): ReactElement {
       title={name}
       actions={actions}
       onRemoved={navigation.goBack}
+      blockTarget={adminRole ? undefined : blockTarget}
       {...(adminRole === 'owner' ? {} : targets)}
     />
   );

@@ -14,7 +14,7 @@ import { SaveButton } from '../../features/marketplace/SaveButton';
 import { ComposerPrompt } from '../../features/posts/ComposerPrompt';
 import { SourcePostList } from '../../features/posts/PostList';
 import { SafetyMenu } from '../../features/safety/SafetyMenu';
-import { getSafetyTargets } from '../../features/safety/safetyTargets';
+import { getChannelSafetyTargets } from '../../features/safety/safetyTargets';
 import type { ScreenProps } from '../../navigation/types';
 import { useCallOperation } from '../../store/useCallOperation';
 import { useOperationQuery } from '../../store/useOperationQuery';
@@ -108,7 +108,7 @@ function PageMenu({ page }: { page: PageView }): ReactElement {
   ];
   const menuContent = page.adminRole
     ? { actions: adminActions }
-    : getSafetyTargets({ targetType: 'page', targetId: pageId, label: name });
+    : getChannelSafetyTargets('page', page);
 
   return (
     <SafetyMenu variant="outlined" title={name} onRemoved={navigation.goBack} {...menuContent} />

@@ -12,10 +12,9 @@ import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { useSession } from '../../context/SessionContext';
 import { getTargetKey } from '../../domain/markers';
-import { UserRow } from '../../features/people/UserRow';
 import { useSafetyCommands } from '../../features/safety/useSafetyCommands';
-import { useOperationQuery } from '../../store/useOperationQuery';
 import { useLiveItems } from '../../sync/useLiveItems';
+import { useBlockedTargets } from './useBlockedTargets';
 
 const LISTS = ['blocked', 'muted', 'hidden'] as const;
 
@@ -32,7 +31,7 @@ export function SafetyListsScreen(): ReactElement {
   return (
     <Screen title={t('safety.listsTitle')}>
       {list === 'blocked' ? (
-        <BlockedUserList header={header} />
+        <BlockedList header={header} />
       ) : (
         <MarkedTargetList list={list} header={header} />
       )}
@@ -40,25 +39,27 @@ export function SafetyListsScreen(): ReactElement {
   );
 }
 
-function BlockedUserList({ header }: { header: ReactNode }): ReactElement {
+function BlockedList({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { setBlocked } = useSafetyCommands();
-  const blockedUsers = useOperationQuery('block.list', {});
+  const blockedTargets = useBlockedTargets();
   return (
     <LoadableList
-      loadable={blockedUsers}
+      loadable={blockedTargets}
       header={header}
-      renderItem={user => (
-        <UserRow
-          user={user}
-          onPress={undefined}
+      renderItem={target => (
+        <ListRow
+          title={target.displayName}
+          subtitle={
+            target.channelType ? t(`moderationTarget.${target.channelType}`) : `@${target.username}`
+          }
           actions={
             <Button
-              key={user.id}
+              key={target.id}
               variant="secondary"
               isCompact
               label={t('safety.unblock')}
-              onPress={() => setBlocked(user, false)}
+              onPress={() => setBlocked(target, false)}
             />
           }
         />

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { createComment, createPost } from '../../../dev/sample/community';
-import { blockUser, makeFriends } from '../../../dev/sample/friends';
+import { makeFriends } from '../../../dev/sample/friends';
 import { createServerContext } from '../../../dev/serverContext';
 import { ensureActivePosts, rescorePosts } from '../../../functions/src/community/feed/scores';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/dates';

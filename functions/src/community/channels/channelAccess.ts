@@ -20,6 +20,7 @@ export type ChannelKind<Data extends Channel> = {
   collection: string;
   schema: z.ZodType<Data>;
   sizeField: keyof Data & string;
+  blockList: 'blockedGroupIds' | 'blockedPageIds';
   getAudienceKey(channelId: string): string;
 };
 
@@ -28,6 +29,7 @@ export const GROUPS: ChannelKind<Group> = {
   collection: 'groups',
   schema: groupSchema,
   sizeField: 'memberCount',
+  blockList: 'blockedGroupIds',
   getAudienceKey: audienceKeys.forGroup,
 };
 
@@ -36,10 +38,11 @@ export const PAGES: ChannelKind<Page> = {
   collection: 'pages',
   schema: pageSchema,
   sizeField: 'followerCount',
+  blockList: 'blockedPageIds',
   getAudienceKey: audienceKeys.forPage,
 };
 
-/** A channel is visible while one of its admins is. A group also stays visible to its members. */
+/** Unless blocked, a channel is visible while one of its admins is. A group's members always see it. */
 export async function filterVisibleChannels<Data extends Channel>(
   context: ViewerContext,
   kind: ChannelKind<Data>,
@@ -52,6 +55,9 @@ export async function filterVisibleChannels<Data extends Channel>(
   );
 
   return channels.filter(({ id, adminIds, isHidden }) => {
+    if (viewer[kind.blockList].includes(id)) {
+      return false;
+    }
     const isMember = kind.targetType === 'group' && viewer.groupIds.includes(id);
     const authors = isMember ? [user] : adminIds.map(adminId => admins.get(adminId));
     return authors.some(author => isVisibleTo(viewer, { author, audience: 'public', isHidden }));

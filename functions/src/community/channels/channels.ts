@@ -8,12 +8,13 @@ import { toSearchPrefixes } from '../../../../src/domain/names';
 import type { ServerContext } from '../../core/context';
 import { consumeRateLimit } from '../../core/rateLimit';
 import { deleteMediaUnder, setAttachedMedia } from '../../media/attachments';
+import { deleteNotificationsUnder } from '../../notifications/deleteNotifications';
 import { deleteMarkers, omitMarked } from '../markers';
 import { readQueryPage, type ResultPage } from '../paging';
 import { deleteMatchingPosts } from '../posts/postDeletion';
 import { RATE_LIMITS } from '../rateLimits';
 import { searchDocuments } from '../search';
-import { getSocialGraph, type SocialGraph } from '../socialGraph';
+import { getSocialGraph, removeAllEdges, type SocialGraph } from '../socialGraph';
 import type { ViewerContext } from '../viewer';
 import {
   assertAdmin,
@@ -108,6 +109,8 @@ export async function deleteChannelData<Data extends Channel>(
   );
   await deleteMediaUnder(context, reference.path);
   await deleteMarkers(context, kind.targetType, [channelId]);
+  await removeAllEdges(context, kind.blockList, channelId);
+  await deleteNotificationsUnder(context, `/${reference.path}`);
   await db.recursiveDelete(reference);
 }
 

@@ -126,6 +126,9 @@ export const setPageAdmin: Handler<'page.setAdmin'> = withViewer(
     const wasAdmin = await db.runTransaction(async transaction => {
       const page = requireDocument(await transaction.get(reference), pageSchema);
       const graph = await getSocialGraph(context, userId, transaction);
+      if (isAdmin && graph.blockedPageIds.includes(pageId)) {
+        throw new AppError('forbidden');
+      }
       const revokeQuoteChats = await prepareChatRevocation(context, transaction, {
         userIds: isAdmin ? [] : [userId],
         field: 'pageId',

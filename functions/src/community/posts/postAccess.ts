@@ -11,7 +11,7 @@ import { isChannelDestination, postSchema, type Post } from '../../../../src/dom
 import { AppError } from '../../../../src/domain/errors';
 import { getUsers } from '../../account/users';
 import { getDocumentsById, requireDocument } from '../../core/documents';
-import { isVisibleTo, type ViewerContext } from '../viewer';
+import { isVisibleTo, type ViewerContext, type ViewerGraph } from '../viewer';
 
 /** A post that has passed the visibility check, with the documents that the check read. */
 export type VisiblePost = Post & { author: User; group: Group | undefined; page: Page | undefined };
@@ -42,7 +42,7 @@ export async function filterVisiblePosts(
       audience: group?.privacy === 'public' ? 'public' : post.audience,
       isHidden: post.isHidden || isChannelDeleted || channel?.isHidden,
     };
-    return author && isVisibleTo(viewer, content, post.groupId)
+    return author && !isInBlockedChannel(viewer, post) && isVisibleTo(viewer, content, post.groupId)
       ? [{ ...post, author, group, page }]
       : [];
   });
@@ -95,4 +95,12 @@ export function assertCanWriteIn(context: ViewerContext, destination: Pick<Post,
   if (!canWriteIn(context, destination)) {
     throw new AppError('groupMembersOnly');
   }
+}
+
+/** The viewer's own posts stay reachable, so that they can be deleted. */
+function isInBlockedChannel(viewer: ViewerGraph, { authorId, groupId, pageId }: Post): boolean {
+  return (
+    authorId !== viewer.id &&
+    (viewer.blockedGroupIds.includes(groupId ?? '') || viewer.blockedPageIds.includes(pageId ?? ''))
+  );
 }
