@@ -16,6 +16,21 @@ export function setCachedResult<Name extends OperationName>(
   return operationsApi.util.upsertQueryData<'result'>('result', { operation, input }, value);
 }
 
+/** The cached result if it is at most `maxAgeMs` old and none of the user's changes can have outdated it. */
+export function getRecentResult<Name extends OperationName>(
+  operation: Name,
+  input: OperationInput<Name>,
+  maxAgeMs: number,
+): CacheThunk<OperationOutput<Name> | undefined> {
+  return (dispatch, getState) => {
+    const result = operationsApi.endpoints.result.select({ operation, input })(getState());
+    // RTK Query holds invalidations back while any query is running.
+    const isCacheSettled = dispatch(operationsApi.util.getRunningQueriesThunk()).length === 0;
+    const isRecent = result.isSuccess && Date.now() - result.fulfilledTimeStamp <= maxAgeMs;
+    return isCacheSettled && isRecent ? (result.data as OperationOutput<Name>) : undefined;
+  };
+}
+
 /** Assigns `changes` to the item with the same id in every cached result of `operations`. */
 export function updateCachedItem(operations: OperationName[], changes: Item): CacheThunk {
   const { selectInvalidatedBy, updateQueryData } = operationsApi.util;

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toasts';
 import { buildUpdate } from '../../domain/edits/mutations';
 import type { CollectionName, Entity, EntityInput } from '../../domain/project/collections';
+import { i18n } from '../../i18n';
 import { useAppStore } from '../../store/hooks';
 import { useSaveEdit } from '../../store/projectHooks';
 import { selectEntity } from '../../store/projectSelectors';
@@ -17,7 +17,6 @@ export function useUndoableUpdate<Name extends CollectionName>(
   projectId: string,
   collection: Name,
 ): (entity: Entity<Name>, update: UndoableUpdate<Name>) => Promise<void> {
-  const { t } = useTranslation();
   const store = useAppStore();
   const saveEdit = useSaveEdit(projectId);
 
@@ -31,6 +30,6 @@ export function useUndoableUpdate<Name extends CollectionName>(
     }
 
     await saveEdit(buildUpdate(collection, entity, patch));
-    showToast(message, { action: { label: t('common.undo'), onPress: undoUpdate } });
+    showToast(message, { action: { label: i18n.t('common.undo'), onPress: undoUpdate } });
   };
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
+import { BelowTheFold } from '../../../components/BelowTheFold';
 import { Button } from '../../../components/Button';
 import { CheckRow } from '../../../components/CheckRow';
 import { FormSelectField } from '../../../components/form/SelectField';
@@ -13,7 +14,6 @@ import { Section } from '../../../components/Section';
 import {
   birthOrderSchema,
   contentFieldsSchema,
-  FAMILY_SIDES,
   type Family,
   type FamilySide,
 } from '../../../domain/invitation/content';
@@ -113,7 +113,8 @@ export function EventsStep({ builder }: StepProps): ReactElement {
           onPress={() => navigation.navigate('Ceremonies', { projectId })}
         />
       </Section>
-      {FAMILY_SIDES.map(renderFamily)}
+      {renderFamily('groom')}
+      <BelowTheFold>{renderFamily('bride')}</BelowTheFold>
     </StepForm>
   );
 }

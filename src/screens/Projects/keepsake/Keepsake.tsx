@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BelowTheFold } from '../../../components/BelowTheFold';
 import { Row } from '../../../components/Layout';
 import { getWeddingAlbum } from '../../../domain/media/album';
 import { canRead } from '../../../domain/project/permissions';
@@ -25,8 +26,10 @@ export function Keepsake({ projectId }: { projectId: string }): ReactElement {
         <AlbumsTile projectId={projectId} />
       </Row>
       <CeremonyMemories projectId={projectId} albums={albums ?? []} />
-      {!arePhotosPrivate && <SharedPhotos projectId={projectId} />}
-      <RecentWishes projectId={projectId} />
+      <BelowTheFold>
+        {!arePhotosPrivate && <SharedPhotos projectId={projectId} />}
+        <RecentWishes projectId={projectId} />
+      </BelowTheFold>
     </>
   );
 }
