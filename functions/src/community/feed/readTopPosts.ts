@@ -5,7 +5,7 @@ import { PAGE_SIZE } from '../paging';
 
 const MIN_BATCH_SIZE = 5;
 /** Reading this multiple of an even share spares most queries a second round trip. */
-const OVERFETCH_FACTOR = 1.4;
+const OVERFETCH_FACTOR = 1.8;
 
 export type PostSource = {
   queries: Query[];
@@ -42,16 +42,18 @@ export async function readTopPosts({
   const expectedReadCount = (PAGE_SIZE + expectedSkipCount) * OVERFETCH_FACTOR;
   let topPosts: Post[] = [];
 
-  function canReachPage({ rankBound }: Stream): boolean {
+  function canReachPage({ rankBound }: { rankBound: number }): boolean {
     const lastPost = topPosts[PAGE_SIZE - 1];
     return !lastPost || rankBound >= getRank(lastPost);
   }
 
   for (const source of sources) {
+    const isCandidate = (document: QueryDocumentSnapshot): boolean =>
+      !skippedIdSet.has(document.id) && canReachPage({ rankBound: source.getRankBound(document) });
     let streams = createStreams(source, expectedReadCount).filter(canReachPage);
     while (streams.length > 0) {
       const batches = await Promise.all(
-        streams.map(stream => readBatch(source, stream, skippedIdSet)),
+        streams.map(stream => readBatch(source, stream, isCandidate)),
       );
       const newPosts = batches.flatMap(batch => batch.posts).filter(post => getRank(post) > 0);
       // A post is read twice if two sources hold it, or if its stored score drops between batches.
@@ -71,12 +73,12 @@ function createStreams({ queries, maxRank }: PostSource, expectedReadCount: numb
 async function readBatch(
   { getRankBound, loadPosts }: PostSource,
   { query, batchSize }: Stream,
-  skippedIds: Set<string>,
+  isCandidate: (document: QueryDocumentSnapshot) => boolean,
 ): Promise<Batch> {
   const { docs } = await query.limit(batchSize).get();
   const lastDocument = docs[batchSize - 1];
   return {
-    posts: await loadPosts(docs.filter(({ id }) => !skippedIds.has(id))),
+    posts: await loadPosts(docs.filter(isCandidate)),
     remainder: lastDocument
       ? {
           query: query.startAfter(lastDocument),
