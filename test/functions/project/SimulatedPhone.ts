@@ -34,6 +34,7 @@ export class SimulatedPhone {
         operation === 'project.getServerTime'
           ? Date.now() + CURSOR_MARGIN_MS
           : this.sendEdits(input),
+      reconnectDatabase: async () => {},
       watchItems: (source, observer) => {
         const watcher = { source, observer };
         this.watchers.add(watcher);
